@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import {
+  allowBlank,
+  createSingleLineSchema,
+  createTextSchema,
+  httpUrlSchema,
+  instantSchema,
+  recordIdSchema,
+} from '../fields';
+
+const titleSchema = createSingleLineSchema(300).min(1);
+
+export const eventRecordSchema = z
+  .object({
+    id: recordIdSchema,
+    title: titleSchema,
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    venue: allowBlank(createTextSchema(500), ''),
+    description: allowBlank(createTextSchema(20_000), ''),
+    registrationUrl: allowBlank(httpUrlSchema, null),
+  })
+  .refine(({ startsAt, endsAt }) => !(Date.parse(endsAt) < Date.parse(startsAt)), {
+    path: ['endsAt'],
+    error: 'Must not be before startsAt',
+  });
+export type EventRecord = z.infer<typeof eventRecordSchema>;
+
+export const newsRecordSchema = z.object({
+  id: recordIdSchema,
+  title: titleSchema,
+  publishedAt: instantSchema,
+  body: allowBlank(createTextSchema(100_000), ''),
+  url: allowBlank(httpUrlSchema, ''),
+});
+export type NewsRecord = z.infer<typeof newsRecordSchema>;
