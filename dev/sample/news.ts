@@ -1,0 +1,3 @@
+import type { NewsRecord } from '@chamberline/contract/office/content';
+
+export const SAMPLE_NEWS: NewsRecord[] = [];

@@ -1,0 +1,1 @@
+export type RecordSheetTables = Record<never, never>;
