@@ -1,3 +1,4 @@
-import type { ContactRecord } from '@chamberline/contract/office/contacts';
+import { type ContactRecord, contactRecordSchema } from '@chamberline/contract/office/contacts';
+import contacts from './contacts/contacts.json';
 
-export const SAMPLE_CONTACTS: ContactRecord[] = [];
+export const SAMPLE_CONTACTS: ContactRecord[] = contactRecordSchema.array().parse(contacts);

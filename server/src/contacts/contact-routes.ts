@@ -1,0 +1,77 @@
+import {
+  type Contact,
+  contactListSchema,
+  contactQuerySchema,
+  contactResultListSchema,
+  contactSchema,
+  departmentListSchema,
+} from '@chamberline/contract/contacts';
+import { recordIdParamsSchema } from '@chamberline/contract/fields';
+import { pageQuerySchema, paginateItems } from '@chamberline/contract/lists';
+import { getOfficeState } from '@chamberline/contract/office-hours';
+import type { App, ServerContext } from '../context';
+import { NotFoundError } from '../http/api-error';
+import { foldText } from '../search/fold-text';
+import { type ContactDirectory, createDirectoryCache } from './contact-directory';
+
+function getContact(directory: ContactDirectory, id: string): Contact {
+  const contact = directory.contactsById.get(id);
+  if (!contact) throw new NotFoundError('Contact');
+  return contact;
+}
+
+export function registerContactRoutes(app: App, context: ServerContext): void {
+  const getDirectory = createDirectoryCache(context);
+
+  app.get(
+    '/contacts',
+    { schema: { querystring: contactQuerySchema, response: { 200: contactResultListSchema } } },
+    async ({ query: { q, department, page } }) => {
+      const directory = await getDirectory();
+      const contacts =
+        q === ''
+          ? (directory.contactsByDepartment.get(department) ?? [])
+          : [...directory.contactsById.values()].filter(({ name, topics, keywords }) =>
+              foldText([name, ...topics, ...keywords].join()).includes(foldText(q)),
+            );
+      const list = paginateItems(contacts, page);
+      const items = list.items.map((contact) => ({ ...contact, match: null }));
+      return { ...list, items, approximate: false };
+    },
+  );
+
+  app.get(
+    '/contacts/:id',
+    { schema: { params: recordIdParamsSchema, response: { 200: contactSchema } } },
+    async ({ params }) => getContact(await getDirectory(), params.id),
+  );
+
+  app.get(
+    '/contacts/:id/colleagues',
+    {
+      schema: {
+        description: 'Other contacts of the same department who are in office hours now',
+        params: recordIdParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: contactListSchema },
+      },
+    },
+    async ({ params, query }) => {
+      const directory = await getDirectory();
+      const { department } = getContact(directory, params.id);
+      const now = new Date();
+      const colleagues = (directory.contactsByDepartment.get(department) ?? []).filter(
+        ({ id, weeklyHours }) =>
+          id !== params.id &&
+          getOfficeState(weeklyHours, now, context.settings.CHAMBER_TIME_ZONE)?.isOpen,
+      );
+      return paginateItems(colleagues, query.page);
+    },
+  );
+
+  app.get(
+    '/departments',
+    { schema: { querystring: pageQuerySchema, response: { 200: departmentListSchema } } },
+    async ({ query }) => paginateItems((await getDirectory()).departments, query.page),
+  );
+}

@@ -1,0 +1,60 @@
+import { foldText } from '../search/fold-text';
+
+function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+const SALUTATIONS = createWordSet(`
+  mr mrs ms miss mx mister madam sir dame lord lady frau herr herrn hr fr mme mlle
+`);
+
+const PREFIX_TITLES = createWordSet(`
+  dr ddr drin dra doctor doktor doktorin dott prof profin professor professorin univ priv doz pd
+  mag mmag maga mmaga magister magistra ing ingin ingenieur ingenieurin dipl dkfm dkff kfm kffr
+  vw volksw volkswirt volkswirtin betriebswirt betriebswirtin wirt wirtsch inf geogr ok pad
+  ass assessor assessorin jur iur rer soc oec nat pol techn phil med habil hc mult lic
+  kommr komr kommerzialrat kommerzialratin hofrat hofratin mstr mstrin rev cllr hon
+`);
+
+const SUFFIX_TITLES = createWordSet(`
+  jr jnr sr snr mba emba msc bsc llm llb phd dphil mphil beng bakk mpa mim
+  obe mbe cbe kc qc esq aca fca acca fcca cpa cfa cta ceng mcipd fcipd hons
+`);
+
+// Without their capitals or dots these are names: Di Marco, Lin Ma, Meng, Jun, Sen.
+const CASE_SENSITIVE_PREFIX_TITLES = createWordSet('DI DIin DI.in RA RAin KR (FH)');
+const CASE_SENSITIVE_SUFFIX_TITLES = createWordSet(`
+  BA B.A. MA M.A. MAS M.A.S. MEng M.Eng. BEd B.Ed. MEd M.Ed. MD JD II III IV jun. sen.
+`);
+
+const PARTICLES = createWordSet(`
+  von vom van der den de del della dei di da das dos do du la le ten ter te zu zur zum af
+  el al bin ibn ben st
+`);
+
+function foldWord(word: string): string {
+  return foldText(word).replaceAll(/[^a-z]/g, '');
+}
+
+export function isSalutation(word: string): boolean {
+  return SALUTATIONS.has(foldWord(word));
+}
+
+export function isSuffixTitle(word: string): boolean {
+  return CASE_SENSITIVE_SUFFIX_TITLES.has(word) || SUFFIX_TITLES.has(foldWord(word));
+}
+
+/** A compound title such as "Dipl.-Ing." or "Mag.(FH)" is known by its first abbreviation. */
+export function isTitle(word: string): boolean {
+  const [firstAbbreviation = ''] = word.split('.');
+  return (
+    CASE_SENSITIVE_PREFIX_TITLES.has(word) ||
+    PREFIX_TITLES.has(foldWord(word)) ||
+    PREFIX_TITLES.has(foldWord(firstAbbreviation)) ||
+    isSuffixTitle(word)
+  );
+}
+
+export function isNameParticle(word: string): boolean {
+  return PARTICLES.has(foldWord(word));
+}
