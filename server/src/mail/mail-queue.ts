@@ -1,0 +1,15 @@
+import type { DatabaseTransaction } from '../database/connection';
+import { enqueueJob, type JobQueue } from '../jobs/job-queue';
+import { DELIVERY_RETRY_OPTIONS } from '../jobs/retry-options';
+import type { Mail } from './mailer';
+
+export type StaffAlert = Omit<Mail, 'to'>;
+
+/** Queues a mail to CHAMBER_EMAIL. */
+export async function enqueueStaffAlert(
+  jobs: JobQueue,
+  transaction: DatabaseTransaction,
+  alert: StaffAlert,
+): Promise<void> {
+  await enqueueJob(jobs, transaction, 'send-mail', alert, DELIVERY_RETRY_OPTIONS);
+}
