@@ -4,7 +4,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table businesses (
       id text collate "C" primary key,
+      serial_id integer generated always as identity unique,
       name text not null,
+      sort_key text collate "C" not null default '',
       trades text[] not null,
       street text not null,
       postcode text not null,
@@ -21,6 +23,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       status_since date,
       listed boolean not null default true,
       updated_at timestamptz not null default now()
+    );
+    create index businesses_name_order on businesses (sort_key, id) where listed;
+
+    create table business_changes (
+      sequence_number bigint generated always as identity primary key,
+      id uuid not null unique default gen_random_uuid(),
+      serial_ids integer[] not null
     );
   `.execute(database);
 }
