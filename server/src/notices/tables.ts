@@ -1,1 +1,21 @@
-export type NoticeTables = Record<never, never>;
+import type { Notice, NoticeKind } from '@chamberline/contract/notices';
+import type { Generated } from 'kysely';
+
+export interface NoticeTables {
+  notices: {
+    id: string;
+    reference: string;
+    /** Null once the member is removed. `memberName` and `memberEmail` stay as they were at filing. */
+    memberId: string | null;
+    memberName: string;
+    memberEmail: string;
+    firmId: string;
+    kind: NoticeKind;
+    effectiveDate: string;
+    reason: string | null;
+    status: Generated<Notice['status']>;
+    note: string | null;
+    submittedAt: Generated<Date>;
+    decidedAt: Date | null;
+  };
+}
