@@ -6,7 +6,6 @@ import { noticeSchema, noticeStatusSchema } from '../notices';
 const MAX_NOTE_LENGTH = 2000;
 
 export const officeNoticeSchema = noticeSchema.extend({
-  userId: z.string().describe('Empty once the member is removed'),
   memberName: z.string(),
   memberEmail: z.string(),
   decidedAt: instantSchema.nullable(),

@@ -5,10 +5,7 @@ export interface NoticeTables {
   notices: {
     id: string;
     reference: string;
-    /** Null once the member is removed. `memberName` and `memberEmail` stay as they were at filing. */
-    memberId: string | null;
-    memberName: string;
-    memberEmail: string;
+    memberId: string;
     firmId: string;
     kind: NoticeKind;
     effectiveDate: string;

@@ -6,9 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table notices (
       id uuid primary key,
       reference text not null unique,
-      member_id text collate "C" references members on delete set null,
-      member_name text not null,
-      member_email text not null,
+      member_id uuid not null references members,
       firm_id text collate "C" not null references businesses,
       kind text not null check (kind in ('dormancy', 'resumption')),
       effective_date date not null,
