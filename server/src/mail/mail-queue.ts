@@ -1,6 +1,5 @@
 import type { DatabaseTransaction } from '../database/connection';
 import { enqueueJob, type JobQueue } from '../jobs/job-queue';
-import { DELIVERY_RETRY_OPTIONS } from '../jobs/retry-options';
 import type { Mail } from './mailer';
 
 export type StaffAlert = Omit<Mail, 'to'>;
@@ -11,5 +10,5 @@ export async function enqueueStaffAlert(
   transaction: DatabaseTransaction,
   alert: StaffAlert,
 ): Promise<void> {
-  await enqueueJob(jobs, transaction, 'send-mail', alert, DELIVERY_RETRY_OPTIONS);
+  await enqueueJob(jobs, transaction, 'send-mail', alert);
 }

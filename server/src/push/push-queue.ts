@@ -1,7 +1,6 @@
 import type { PushTarget } from '@chamberline/contract/push';
 import type { DatabaseTransaction } from '../database/connection';
 import { enqueueJob, type JobQueue } from '../jobs/job-queue';
-import { DELIVERY_RETRY_OPTIONS } from '../jobs/retry-options';
 import { listPushRecipients } from './push-token-store';
 
 export interface PushJob {
@@ -19,6 +18,6 @@ export async function enqueuePush(
 ): Promise<void> {
   for (const { id } of await listPushRecipients(transaction, memberId)) {
     const job: PushJob = { memberId, pushTokenId: id, target };
-    await enqueueJob(jobs, transaction, 'send-push', job, DELIVERY_RETRY_OPTIONS);
+    await enqueueJob(jobs, transaction, 'send-push', job);
   }
 }
