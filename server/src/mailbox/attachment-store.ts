@@ -28,10 +28,12 @@ export async function insertAttachments(
   messageId: string,
   uploads: AttachmentUpload[],
 ): Promise<void> {
-  for (const [position, { name, mimeType, sizeBytes, readContent }] of uploads.entries()) {
+  for (const [position, upload] of uploads.entries()) {
+    const { name, mimeType, sizeBytes } = upload;
+    const content = await upload.readContent();
     await transaction
       .insertInto('attachments')
-      .values({ messageId, position, name, mimeType, sizeBytes, content: await readContent() })
+      .values({ messageId, position, name, mimeType, sizeBytes, content })
       .execute();
   }
 }
