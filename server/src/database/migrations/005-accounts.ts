@@ -31,7 +31,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       member_id uuid references members,
       code_hash text,
       attempt_count integer not null default 0,
-      created_at timestamptz not null default now()
+      created_at timestamptz not null default clock_timestamp()
     );
     create index on sign_in_codes (interaction_id);
     create index on sign_in_codes (email);

@@ -1,0 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const TIMEOUT_MS = 45_000;
+const POLLING_INTERVAL_MS = 10;
+
+/** Polls `getValue` and returns its first truthy result. */
+export async function waitUntil<Value>(getValue: () => Value | Promise<Value>) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await sleep(POLLING_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
+}
