@@ -1,5 +1,5 @@
 import type { NameParts } from '@chamberline/contract/contacts';
-import { isNameParticle, isSalutation, isSuffixTitle, isTitle } from './name-words';
+import { isNameParticle, isPrefixTitle, isSalutation, isSuffixTitle, isTitle } from './name-words';
 
 type PersonalName = Pick<NameParts, 'given' | 'family'>;
 
@@ -22,10 +22,10 @@ function countLeadingWords(words: string[], predicate: (word: string) => boolean
 }
 
 /** The family name is the last word, or starts at the first particle: "Jan van der Berg". */
-function splitGivenFirst(words: string[], hasTitle: boolean): PersonalName {
-  // A capitalised first word is a given name ("Van Nguyen") unless a title precedes it.
+function splitGivenFirst(words: string[]): PersonalName {
+  // A capitalised first word is a given name: "Ben Schmidt".
   const particleIndex = words.findIndex(
-    (word, index) => isNameParticle(word) && (index > 0 || hasTitle || /^\p{Ll}/u.test(word)),
+    (word, index) => isNameParticle(word) && (index > 0 || /^\p{Ll}/u.test(word)),
   );
   const familyIndex = particleIndex === -1 ? words.length - 1 : particleIndex;
   return {
@@ -62,7 +62,10 @@ export function parseNameParts({ name, givenName = '', familyName = '' }: NameRe
       suffixes.push(...words);
       continue;
     }
-    const prefixCount = countLeadingWords(words, (word) => isTitle(word) || isSalutation(word));
+    const prefixCount = countLeadingWords(
+      words,
+      (word) => isPrefixTitle(word) || isSalutation(word),
+    );
     // The first segment always keeps a word, because "Herr" and "Lord" are family names too.
     const keptCount = segments.length === 0 ? 1 : 0;
     prefixes.push(...words.splice(0, Math.min(prefixCount, words.length - keptCount)));
@@ -83,5 +86,5 @@ export function parseNameParts({ name, givenName = '', familyName = '' }: NameRe
   if (otherSegments.length > 0) {
     return { ...titles, ...splitFamilyFirst(firstSegment, otherSegments.flat()) };
   }
-  return { ...titles, ...splitGivenFirst(firstSegment, prefixes.length > 0) };
+  return { ...titles, ...splitGivenFirst(firstSegment) };
 }

@@ -1,4 +1,5 @@
 import { foldText } from '../search/fold-text';
+import { memoiseByText } from '../search/memoise';
 
 function createWordSet(words: string): Set<string> {
   return new Set(words.trim().split(/\s+/));
@@ -9,11 +10,14 @@ const SALUTATIONS = createWordSet(`
 `);
 
 const PREFIX_TITLES = createWordSet(`
-  dr ddr drin dra doctor doktor doktorin dott prof profin professor professorin univ priv doz pd
-  mag mmag maga mmaga magister magistra ing ingin ingenieur ingenieurin dipl dkfm dkff kfm kffr
-  vw volksw volkswirt volkswirtin betriebswirt betriebswirtin wirt wirtsch inf geogr ok pad
-  ass assessor assessorin jur iur rer soc oec nat pol techn phil med habil hc mult lic
-  kommr komr kommerzialrat kommerzialratin hofrat hofratin mstr mstrin rev cllr hon
+  dr ddr drin doctor doktor doktorin prof profin professor professorin mag mmag magister magistra
+  ing ingenieur ingenieurin dipl dkfm kommr komr kommerzialrat kommerzialratin hofrat hofratin
+`);
+
+// Without a full stop these may be names: Phil, Nat, Pol.
+const ABBREVIATED_PREFIX_TITLES = createWordSet(`
+  univ priv doz dra dott dkff kfm kffr wirt wirtsch inf ass jur iur rer soc oec nat pol techn
+  phil med habil hc mult lic mstr rev cllr hon
 `);
 
 const SUFFIX_TITLES = createWordSet(`
@@ -22,7 +26,7 @@ const SUFFIX_TITLES = createWordSet(`
 `);
 
 // Without their capitals or dots these are names: Di Marco, Lin Ma, Meng, Jun, Sen.
-const CASE_SENSITIVE_PREFIX_TITLES = createWordSet('DI DIin DI.in RA RAin KR (FH)');
+const CASE_SENSITIVE_PREFIX_TITLES = createWordSet('DI DIin DI.in RA RAin KR PD (FH)');
 const CASE_SENSITIVE_SUFFIX_TITLES = createWordSet(`
   BA B.A. MA M.A. MAS M.A.S. MEng M.Eng. BEd B.Ed. MEd M.Ed. MD JD II III IV jun. sen.
 `);
@@ -32,9 +36,7 @@ const PARTICLES = createWordSet(`
   el al bin ibn ben st
 `);
 
-function foldWord(word: string): string {
-  return foldText(word).replaceAll(/[^a-z]/g, '');
-}
+const foldWord = memoiseByText((word) => foldText(word).replaceAll(/[^a-z]/g, ''));
 
 export function isSalutation(word: string): boolean {
   return SALUTATIONS.has(foldWord(word));
@@ -45,14 +47,18 @@ export function isSuffixTitle(word: string): boolean {
 }
 
 /** A compound title such as "Dipl.-Ing." or "Mag.(FH)" is known by its first abbreviation. */
-export function isTitle(word: string): boolean {
+export function isPrefixTitle(word: string): boolean {
   const [firstAbbreviation = ''] = word.split('.');
+  const keys = [word, firstAbbreviation].map(foldWord);
   return (
     CASE_SENSITIVE_PREFIX_TITLES.has(word) ||
-    PREFIX_TITLES.has(foldWord(word)) ||
-    PREFIX_TITLES.has(foldWord(firstAbbreviation)) ||
-    isSuffixTitle(word)
+    keys.some((key) => PREFIX_TITLES.has(key)) ||
+    (word.includes('.') && keys.some((key) => ABBREVIATED_PREFIX_TITLES.has(key)))
   );
+}
+
+export function isTitle(word: string): boolean {
+  return isPrefixTitle(word) || isSuffixTitle(word);
 }
 
 export function isNameParticle(word: string): boolean {

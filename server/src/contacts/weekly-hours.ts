@@ -30,7 +30,8 @@ const NORMALISATIONS: [pattern: RegExp, replacement: string][] = [
   [/\b(12 ?)?(noon|midday)\b/g, '12pm'],
   [/\b(from|von|on|jeweils)\b/g, ' '],
   [/\p{Dash}|\b(to|until|till|through|thru|bis)\b/gu, '-'],
-  [/\b(and|und|sowie)\b|\bu\.|[&|\n]|\+(?= *[a-z\d])|(?<=[a-z. ])\//g, ','],
+  // Directly after a time, "+" means an open end and "/" an interval.
+  [/\b(and|und|sowie)\b|\bu\.|[&|\n]|(?<!\d)[+/](?= *[a-z\d])/g, ','],
   [/\b(off|geschlossen|geschl)\b\.?/g, 'closed'],
   ...Object.entries(DAY_NAMES).map(([symbol, names]): [RegExp, string] => [
     new RegExp(`(?<!\\p{L})(${names})(?!\\p{L})\\.? ?:?`, 'gu'),
