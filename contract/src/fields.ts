@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 // PostgreSQL rejects NUL, and an unpaired surrogate has no UTF-8 encoding.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
-const LINE_BREAK = /[\r\n]/;
 
 export const MAX_ID_LENGTH = 200;
 
@@ -10,6 +9,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .normalize()
+    .overwrite((text) => text.replace(/\r\n?/g, '\n'))
     .max(maxLength)
     .refine(
       (text) => !UNSTORABLE_CHARACTER.test(text),
@@ -19,7 +20,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export function createSingleLineSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).refine(
-    (text) => !LINE_BREAK.test(text),
+    (text) => !text.includes('\n'),
     'Must not contain a line break',
   );
 }

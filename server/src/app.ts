@@ -77,6 +77,6 @@ export async function buildApp(
     });
   }
   await saveChamberProfile(database, settings);
-  for (const module of MODULES) await module.startWorkers?.(context);
+  for (const module of MODULES) await module.startWorkers?.(context, app);
   return { app, context };
 }

@@ -8,14 +8,15 @@ import {
   recordIdSchema,
 } from '../fields';
 
+const storedInstantSchema = instantSchema.regex(/^[12]/, 'Must be in the years 1000 to 2999');
 const titleSchema = createSingleLineSchema(300).min(1);
 
 export const eventRecordSchema = z
   .object({
     id: recordIdSchema,
     title: titleSchema,
-    startsAt: instantSchema,
-    endsAt: instantSchema,
+    startsAt: storedInstantSchema,
+    endsAt: storedInstantSchema,
     venue: allowBlank(createTextSchema(500), ''),
     description: allowBlank(createTextSchema(20_000), ''),
     registrationUrl: allowBlank(httpUrlSchema, null),
@@ -29,7 +30,7 @@ export type EventRecord = z.infer<typeof eventRecordSchema>;
 export const newsRecordSchema = z.object({
   id: recordIdSchema,
   title: titleSchema,
-  publishedAt: instantSchema,
+  publishedAt: storedInstantSchema,
   body: allowBlank(createTextSchema(100_000), ''),
   url: allowBlank(httpUrlSchema, ''),
 });
