@@ -10,11 +10,11 @@ export async function upsertRows(
   tableName: ContentTableName,
   rows: EventRow[] | NewsRow[],
 ): Promise<UpsertCounts> {
+  // Serialises writers, whose row locks could otherwise deadlock. Readers are not blocked.
+  await sql`lock table ${sql.table(tableName)} in share row exclusive mode`.execute(transaction);
   const [firstRow] = rows;
   if (!firstRow) return { added: 0, changed: 0, unchanged: 0 };
 
-  // Serialises writers, whose row locks could otherwise deadlock. Readers are not blocked.
-  await sql`lock table ${sql.table(tableName)} in share row exclusive mode`.execute(transaction);
   const newValues = Object.keys(firstRow).map((column) => [column, sql.ref(`excluded.${column}`)]);
   const writtenRows = await transaction
     .insertInto(tableName)
