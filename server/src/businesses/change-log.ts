@@ -3,6 +3,8 @@ import type { Database, DatabaseTransaction } from '../database/connection';
 import { updateRevision } from '../database/revisions';
 
 const RETAINED_CHANGE_COUNT = 1000;
+// Bounds the memory and the event-loop time of one index update.
+const MAX_CHANGED_FIRM_COUNT = 20_000;
 
 /** Serialises writers, so that they cannot deadlock and the log is in commit order. */
 export async function lockDirectory(transaction: DatabaseTransaction): Promise<void> {
@@ -39,19 +41,18 @@ export async function readLastChangeId(database: Database): Promise<string | nul
 
 /**
  * Returns the firms written after the change `changeId`, or null when the log lacks that change
- * or lists more than `maxCount` writes after it.
+ * or lists too many firms after it.
  */
 export async function readChangedSerialIds(
   database: Database,
   changeId: string | null,
-  maxCount: number,
 ): Promise<number[] | null> {
   const laterChanges = sql`business_changes where sequence_number > known.sequence_number`;
   const { rows } = await sql<{ serialIds: number[] }>`
     select array(select distinct unnest(serial_ids) from ${laterChanges}) as serial_ids
     from business_changes known
     where id = ${changeId}
-      and (select coalesce(sum(cardinality(serial_ids)), 0) from ${laterChanges}) <= ${maxCount}
+      and (select coalesce(sum(cardinality(serial_ids)), 0) from ${laterChanges}) <= ${MAX_CHANGED_FIRM_COUNT}
   `.execute(database);
   return rows[0]?.serialIds ?? null;
 }

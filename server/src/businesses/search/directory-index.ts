@@ -1,0 +1,114 @@
+import { PlaceMatcher } from '../matching/place-matcher';
+import { TradeMatcher } from '../matching/trade-matcher';
+import type { Place, Trade } from '../matching/vocabulary';
+import { Dictionary } from './dictionary';
+import { convertToPoint } from './distance';
+import { type Entry, EntryTable, HAS_COORDINATES, HAS_EMAIL, HAS_WEBSITE } from './entry-table';
+import { PostingLists } from './posting-lists';
+
+/** No stored field contains a line break. */
+export const FIELD_SEPARATOR = '\n';
+
+export interface IndexedFirm {
+  serialId: number;
+  /** Joined by FIELD_SEPARATOR. */
+  trades: string;
+  /** Postcode, town and district, joined by FIELD_SEPARATOR. */
+  place: string;
+  legalForm: string;
+  hasWebsite: boolean;
+  hasEmail: boolean;
+  lat: number | null;
+  lng: number | null;
+}
+
+export interface ChangedFirm extends IndexedFirm {
+  /** The listed firm before this one in name order. */
+  predecessorId: number | null;
+}
+
+/** What search needs to know of every listed firm, at one revision. */
+export class DirectoryIndex {
+  revision = '';
+  lastChangeId: string | null = null;
+
+  readonly entries = new EntryTable();
+  readonly tradePostings = new PostingLists();
+  readonly placePostings = new PostingLists();
+  readonly tradeMatcher = new TradeMatcher();
+  readonly placeMatcher = new PlaceMatcher();
+
+  readonly districts = new Dictionary((name) => name);
+  readonly legalForms = new Dictionary((name) => name);
+  readonly districtIdsByPlace: number[] = [];
+  readonly trades = new Dictionary<Trade>((name, id) => {
+    const trade = { id, name, firmCount: 0 };
+    this.tradeMatcher.addTrade(trade);
+    return trade;
+  });
+  readonly places = new Dictionary<Place>((fields, id) => {
+    const [postcode = '', town = '', district = ''] = fields.split(FIELD_SEPARATOR);
+    const place = { id, postcode, town, district, firmCount: 0 };
+    this.districtIdsByPlace[id] = this.districts.getOrCreateId(district);
+    this.placeMatcher.addPlace(place);
+    return place;
+  });
+
+  /** Fills an empty index from batches of firms in name order. */
+  async loadFirms(batches: AsyncIterable<IndexedFirm[]>): Promise<void> {
+    for await (const firms of batches) {
+      for (const firm of firms) {
+        for (const entry of this.createEntries(firm)) this.entries.appendEntry(entry);
+      }
+    }
+    this.rebuildPostings();
+  }
+
+  /** `listedFirms` are those of `serialIds` that are listed now, in name order. */
+  replaceFirms(serialIds: number[], listedFirms: ChangedFirm[]): void {
+    const runsByPredecessor = new Map<number | null, Entry[]>();
+    let run: Entry[] = [];
+    listedFirms.forEach((firm, index) => {
+      if (firm.predecessorId !== listedFirms[index - 1]?.serialId) {
+        run = [];
+        runsByPredecessor.set(firm.predecessorId, run);
+      }
+      run.push(...this.createEntries(firm));
+    });
+    this.entries.removeFirms(serialIds);
+    this.entries.insertRuns(runsByPredecessor);
+    this.rebuildPostings();
+  }
+
+  private createEntries(firm: IndexedFirm): Entry[] {
+    const { serialId, lat, lng } = firm;
+    const placeId = this.places.getOrCreateId(firm.place);
+    const legalFormId = this.legalForms.getOrCreateId(firm.legalForm);
+    const flags =
+      (firm.hasWebsite ? HAS_WEBSITE : 0) |
+      (firm.hasEmail ? HAS_EMAIL : 0) |
+      (lat === null ? 0 : HAS_COORDINATES);
+    const { x, y, z } = convertToPoint({ lat: lat ?? 0, lng: lng ?? 0 });
+    return [...new Set(firm.trades.split(FIELD_SEPARATOR))].map((trade) => {
+      const tradeId = this.trades.getOrCreateId(trade);
+      return { serialId, tradeId, placeId, legalFormId, flags, x, y, z };
+    });
+  }
+
+  private rebuildPostings(): void {
+    const { columns, length } = this.entries;
+    this.tradePostings.rebuildLists(columns.tradeId, length, this.trades.values.length);
+    this.placePostings.rebuildLists(columns.placeId, length, this.places.values.length);
+
+    const { serialId, placeId } = columns;
+    const firmCounts = new Int32Array(this.places.values.length);
+    for (let position = 0; position < length; position += 1) {
+      const isFirstOfFirm = position === 0 || serialId[position] !== serialId[position - 1];
+      if (isFirstOfFirm) firmCounts[placeId[position]!]! += 1;
+    }
+    for (const place of this.places.values) place.firmCount = firmCounts[place.id]!;
+    for (const trade of this.trades.values) {
+      trade.firmCount = this.tradePostings.countPositions([trade.id]);
+    }
+  }
+}
