@@ -1,1 +1,6 @@
-export type RecordSheetTables = Record<never, never>;
+import type { RecordSheet } from '@chamberline/contract/office/record-sheets';
+import type { JSONColumnType } from 'kysely';
+
+export interface RecordSheetTables {
+  recordSheets: { reference: string; content: JSONColumnType<RecordSheet> };
+}
