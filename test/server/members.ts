@@ -18,3 +18,11 @@ export async function addSignedInMember(server: TestServer, overrides?: object) 
   const record = await addMember(server, overrides);
   return { ...record, ...(await createTestSignInClient(server).signIn(record.email)) };
 }
+
+export async function addFirm(server: TestServer, overrides: object = {}) {
+  const id = `firm-${randomUUID()}`;
+  await server.putRecords('businesses', [
+    { id, name: 'Berger Joinery', town: 'Graz', ...overrides },
+  ]);
+  return id;
+}

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Pool } from 'pg';
 
 const TIMEOUT_MS = 45_000;
 const POLLING_INTERVAL_MS = 10;
@@ -12,4 +13,8 @@ export async function waitUntil<Value>(getValue: () => Value | Promise<Value>) {
     await sleep(POLLING_INTERVAL_MS);
   }
   throw new Error(`Timed out after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
+}
+
+export async function waitUntilJobsFinished(pool: Pool) {
+  await waitUntil(async () => (await pool.query('select 1 from pgboss.job')).rowCount === 0);
 }
