@@ -53,7 +53,10 @@ async function registerSendRoutes(scope: App, context: ServerContext): Promise<v
 
 export async function registerMemberRoutes(app: App, context: ServerContext): Promise<void> {
   const { database } = context;
-  await app.register((scope: App) => registerSendRoutes(scope, context));
+  await app.register((scope: App) => registerSendRoutes(scope, context), {
+    // At trace level, @fastify/multipart logs these options, which include the bearer token.
+    logSerializers: { busboyOptions: () => '[omitted]' },
+  });
   registerReadRoutes(app, database, '', ({ memberId }) => ({ memberId }));
 
   app.get(

@@ -4,15 +4,15 @@ export const STYLESHEET = `
 
 :root {
   color-scheme: light dark;
-  --page: #ffffff; --surface: #f7f6f4; --tint: #fff2e9; --outline: #8c8680;
-  --text: #1c1917; --muted: #66625e; --danger: #b3261e;
+  --page: #ffffff; --surface: #f7f6f4; --tint: #fff2e9; --outline: #948e88;
+  --text: #1c1917; --muted: #66625e; --danger: #b42318;
   --accent: #b8480f; --on-accent: #ffffff;
 }
 @media (prefers-color-scheme: dark) {
   :root {
-    --page: #161412; --surface: #211e1b; --tint: #3a2415; --outline: #7d7771;
-    --text: #f5f2ef; --muted: #aba59f; --danger: #ff8a80;
-    --accent: #ff9f5c; --on-accent: #161412;
+    --page: #161412; --surface: #211e1b; --tint: #3a2415; --outline: #756f69;
+    --text: #f5f2ee; --muted: #aba59f; --danger: #ff9489;
+    --accent: #ff9f5c; --on-accent: #26140a;
   }
 }
 
