@@ -3,6 +3,7 @@ export interface SeededRandom {
   getFraction(): number;
   /** Uniform in [0, limit). */
   getInteger(limit: number): number;
+  isChosen(probability: number): boolean;
   pickItem<Item>(items: readonly Item[]): Item;
   /** Zipf-like: an item's probability falls with its index. */
   pickSkewedItem<Item>(items: readonly Item[]): Item;
@@ -23,6 +24,7 @@ export function createSeededRandom(seed: number): SeededRandom {
   return {
     getFraction,
     getInteger,
+    isChosen: (probability) => getFraction() < probability,
     pickItem: (items) => items[getInteger(items.length)]!,
     pickSkewedItem: (items) => {
       const rank = ZIPF_OFFSET * (1 + items.length / ZIPF_OFFSET) ** getFraction();

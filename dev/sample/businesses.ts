@@ -43,7 +43,6 @@ const MEMBER_FIRMS: BusinessRecord[] = [
 ];
 
 function generateFirm(random: SeededRandom, firmIndex: number): BusinessRecord {
-  const isChosen = (probability: number): boolean => random.getFraction() < probability;
   const addJitter = (degrees: number): number =>
     Number((degrees + (random.getFraction() - 0.5) * TOWN_WIDTH_DEGREES).toFixed(4));
 
@@ -55,17 +54,17 @@ function generateFirm(random: SeededRandom, firmIndex: number): BusinessRecord {
   const name = `${[...owners].join(' & ')} ${random.pickItem(nameSuffixes)}`;
   const domain = `${foldText(name).replace(/[^a-z]+/g, '-')}.example`;
   const paddedIndex = String(firmIndex).padStart(3, '0');
-  const hasCoordinates = isChosen(0.96);
+  const hasCoordinates = random.isChosen(0.96);
   return {
     id: `firm-${paddedIndex}`,
     name,
-    trades: isChosen(0.25) ? [trade, secondTrade] : [trade],
+    trades: random.isChosen(0.25) ? [trade, secondTrade] : [trade],
     street: `${1 + random.getInteger(90)} ${random.pickItem(STREETS)}`,
     ...address,
     legalForm,
-    phone: isChosen(0.95) ? `+44 ${random.pickItem(AREA_CODES)} 496 0${paddedIndex}` : null,
-    email: isChosen(0.8) ? `office@${domain}` : null,
-    website: isChosen(0.6) ? `www.${domain}` : null,
+    phone: random.isChosen(0.95) ? `+44 ${random.pickItem(AREA_CODES)} 496 0${paddedIndex}` : null,
+    email: random.isChosen(0.8) ? `office@${domain}` : null,
+    website: random.isChosen(0.6) ? `www.${domain}` : null,
     lat: hasCoordinates ? addJitter(lat) : null,
     lng: hasCoordinates ? addJitter(lng) : null,
   };
