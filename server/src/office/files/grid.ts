@@ -1,0 +1,57 @@
+import { unescapeFormula } from './formula-escape';
+import { classifyTitles, type Header } from './header';
+import { type Cell, FormulaErrorCell, isBlankCell, type Table, type TableRow } from './table';
+
+const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL|DIV\/0)!)$/;
+
+/** One row of a CSV file or a worksheet. */
+export interface GridRow {
+  cells: Cell[];
+  syntaxError?: string;
+}
+
+function decodeCell(cell: Cell): Cell {
+  if (typeof cell !== 'string') return cell;
+  const text = cell.trim();
+  return FORMULA_ERROR.test(text) ? new FormulaErrorCell(text) : unescapeFormula(text);
+}
+
+function isRepeatedHeader(cells: Cell[], { titles }: Header): boolean {
+  return titles.every((title, index) => title === String(cells[index] ?? '').trim());
+}
+
+function findSurplusCellError(cells: Cell[], { titles }: Header): string | undefined {
+  if (cells.length <= titles.length || cells.slice(titles.length).every(isBlankCell)) return;
+  return (
+    `Has ${cells.length} cells, but the header has ${titles.length}. ` +
+    'Put a value that contains the separator in double quotes'
+  );
+}
+
+function* mapDataRows(gridRows: Iterable<GridRow>, header: Header): Generator<TableRow> {
+  let rowNumber = 0;
+  for (const { cells, syntaxError } of gridRows) {
+    rowNumber += 1;
+    if (rowNumber <= header.rowNumber) continue;
+    if (cells.every(isBlankCell) || isRepeatedHeader(cells, header)) continue;
+
+    const cellsByField: TableRow['cells'] = {};
+    header.fields.forEach((field, index) => {
+      if (field) cellsByField[field] = decodeCell(cells[index] ?? '');
+    });
+    yield {
+      rowNumber,
+      cells: cellsByField,
+      syntaxError: syntaxError ?? findSurplusCellError(cells, header),
+    };
+  }
+}
+
+export function createGridTable(
+  gridRows: Iterable<GridRow>,
+  header: Header,
+  estimatedRowCount: number,
+): Table {
+  const rows = mapDataRows(gridRows, header);
+  return { rowLabel: 'Row', ...classifyTitles(header), estimatedRowCount, rows };
+}

@@ -1,0 +1,33 @@
+/** CSV yields strings only; XLSX adds numbers, booleans and dates; JSON adds arrays and objects. */
+export type Cell = unknown;
+
+/** What a failed spreadsheet formula leaves in its cell, such as `#N/A`. */
+export class FormulaErrorCell {
+  constructor(readonly text: string) {}
+}
+
+/** The titles under which a file may give each field, keyed by field name. */
+export type ColumnTitles = Record<string, { titles: string[] }>;
+
+export interface TableRow {
+  /** The row number that a spreadsheet shows, or the 1-based index in a JSON array. */
+  rowNumber: number;
+  /** Keyed by field name. A field that the file lacks is absent; an empty cell is `''` or null. */
+  cells: Record<string, Cell>;
+  /** Set when the row cannot be split into cells reliably. */
+  syntaxError?: string;
+}
+
+export interface Table {
+  rowLabel: 'Row' | 'Record';
+  /** The file's own title for each field that it has. */
+  fieldTitles: Map<string, string>;
+  ignoredTitles: string[];
+  estimatedRowCount: number;
+  /** Lazy, and iterable once. */
+  rows: Iterable<TableRow>;
+}
+
+export function isBlankCell(cell: Cell): boolean {
+  return cell === undefined || cell === null || (typeof cell === 'string' && cell.trim() === '');
+}
