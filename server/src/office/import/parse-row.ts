@@ -1,0 +1,39 @@
+import { CellError } from '../cells/cell-error';
+import type { CellContext, CellType } from '../cells/cell-types';
+import { type Cell, FormulaErrorCell, isBlankCell, type TableRow } from '../files/table';
+import type { Columns } from '../layouts/columns';
+import type { ImportContext } from '../layouts/file-layout';
+import type { FieldValues, ParsedRow } from './drafts';
+
+function parseCell(cell: Cell, type: CellType, context: CellContext): unknown {
+  if (isBlankCell(cell)) return type.blankValue;
+  if (cell instanceof FormulaErrorCell) {
+    throw new CellError(cell.text, 'is the error value of a spreadsheet formula');
+  }
+  return type.parseCell(cell, context);
+}
+
+/** A cell that cannot be parsed is added to `errors`, and its field is left unset. */
+export function createRowParser(
+  columns: Columns,
+  { profile, errors }: ImportContext,
+): (row: TableRow) => ParsedRow {
+  const fields = Object.entries(columns).map(([field, { type }]) => ({ field, type }));
+
+  return ({ rowNumber, cells }) => {
+    const context = { cells, timeZone: profile.CHAMBER_TIME_ZONE };
+    const values: FieldValues = {};
+    for (const { field, type } of fields) {
+      const cell = cells[field];
+      if (cell === undefined) continue;
+      try {
+        const value = parseCell(cell, type, context);
+        if (value !== undefined) values[field] = value;
+      } catch (error) {
+        if (!(error instanceof CellError)) throw error;
+        errors.add({ rowNumber, field, message: error.message });
+      }
+    }
+    return { id: String(values.id ?? '').normalize(), rowNumber, cells, values };
+  };
+}
