@@ -1,10 +1,15 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Contact, Department } from '@chamberline/contract/contacts';
 import type { ServerContext } from '../context';
 import { createRevisionCache } from '../database/revisions';
 import { parseDialNumber } from '../phone/dial-number';
 import { memoiseByText } from '../search/memoise';
+import { appendValue } from '../search/multimap';
+import { readSynonymGroups } from '../search/synonym-store';
 import { readAllContactRows } from './contact-store';
 import { parseNameParts } from './name-parts';
+import { buildContactIndex, type ContactIndex } from './search/contact-index';
+import { createTextAnalyser, type TextAnalyser } from './search/text-analyser';
 import type { ContactRow } from './tables';
 import { parseWeeklyHours } from './weekly-hours';
 
@@ -13,6 +18,7 @@ export interface ContactDirectory {
   /** Each department's contacts, sorted by family name. */
   contactsByDepartment: Map<string, Contact[]>;
   departments: Department[];
+  searchIndex: ContactIndex;
 }
 
 const collator = new Intl.Collator('en');
@@ -24,10 +30,7 @@ function compareByName({ nameParts: left }: Contact, { nameParts: right }: Conta
 function groupByDepartment(contacts: Contact[]): Map<string, Contact[]> {
   const groups = new Map<string, Contact[]>();
   for (const contact of contacts.toSorted(compareByName)) {
-    if (contact.department === '') continue;
-    const group = groups.get(contact.department) ?? [];
-    groups.set(contact.department, group);
-    group.push(contact);
+    if (contact.department !== '') appendValue(groups, contact.department, contact);
   }
   return groups;
 }
@@ -40,6 +43,7 @@ export function createDirectoryCache(context: ServerContext): () => Promise<Cont
   const { database, settings } = context;
   const getDialNumber = memoiseByText((phone) => parseDialNumber(phone, settings.CHAMBER_COUNTRY));
   const getWeeklyHours = memoiseByText(parseWeeklyHours);
+  let analyser: TextAnalyser | undefined;
 
   function createContact({ givenName, familyName, updatedAt, ...fields }: ContactRow): Contact {
     return {
@@ -53,8 +57,13 @@ export function createDirectoryCache(context: ServerContext): () => Promise<Cont
 
   return createRevisionCache(context, 'contacts', async () => {
     const contacts = (await readAllContactRows(database)).map(createContact);
+    const ownGroups = await readSynonymGroups(database, 'topics');
+    if (!analyser || !isDeepStrictEqual(analyser.thesaurus.ownGroups, ownGroups)) {
+      analyser = createTextAnalyser(ownGroups);
+    }
     const contactsByDepartment = groupByDepartment(contacts);
     return {
+      searchIndex: buildContactIndex(contacts, analyser),
       contactsById: new Map(contacts.map((contact) => [contact.id, contact])),
       contactsByDepartment,
       departments: [...contactsByDepartment]

@@ -1,7 +1,9 @@
 import {
   type Contact,
   contactListSchema,
+  type ContactQuery,
   contactQuerySchema,
+  type ContactResultList,
   contactResultListSchema,
   contactSchema,
   departmentListSchema,
@@ -11,13 +13,27 @@ import { pageQuerySchema, paginateItems } from '@chamberline/contract/lists';
 import { getOfficeState } from '@chamberline/contract/office-hours';
 import type { App, ServerContext } from '../context';
 import { NotFoundError } from '../http/api-error';
-import { foldText } from '../search/fold-text';
 import { type ContactDirectory, createDirectoryCache } from './contact-directory';
+import { createResultList } from './search/result-list';
+import { searchContacts } from './search/search-contacts';
 
 function getContact(directory: ContactDirectory, id: string): Contact {
   const contact = directory.contactsById.get(id);
   if (!contact) throw new NotFoundError('Contact');
   return contact;
+}
+
+function listContacts(directory: ContactDirectory, query: ContactQuery): ContactResultList {
+  const { q: searchText, department, page } = query;
+  if (searchText === '') {
+    const list = paginateItems(directory.contactsByDepartment.get(department) ?? [], page);
+    const items = list.items.map((contact) => ({ ...contact, match: null }));
+    return { ...list, items, approximate: false };
+  }
+  const results = searchContacts(directory.searchIndex, searchText).filter(
+    ({ contact }) => department === '' || contact.department === department,
+  );
+  return createResultList(results, page);
 }
 
 export function registerContactRoutes(app: App, context: ServerContext): void {
@@ -26,18 +42,7 @@ export function registerContactRoutes(app: App, context: ServerContext): void {
   app.get(
     '/contacts',
     { schema: { querystring: contactQuerySchema, response: { 200: contactResultListSchema } } },
-    async ({ query: { q, department, page } }) => {
-      const directory = await getDirectory();
-      const contacts =
-        q === ''
-          ? (directory.contactsByDepartment.get(department) ?? [])
-          : [...directory.contactsById.values()].filter(({ name, topics, keywords }) =>
-              foldText([name, ...topics, ...keywords].join()).includes(foldText(q)),
-            );
-      const list = paginateItems(contacts, page);
-      const items = list.items.map((contact) => ({ ...contact, match: null }));
-      return { ...list, items, approximate: false };
-    },
+    async ({ query }) => listContacts(await getDirectory(), query),
   );
 
   app.get(

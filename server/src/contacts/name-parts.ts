@@ -51,6 +51,13 @@ function splitByKnownParts(words: string[], givenName: string, familyName: strin
   return { given: givenName || remainder, family: familyName || remainder };
 }
 
+/** Returns the titles and salutations anywhere in `text`. */
+export function listTitles(text: string): string[] {
+  return splitWords(text.replaceAll(',', ' ')).filter(
+    (word) => isTitle(word) || isSalutation(word),
+  );
+}
+
 /** Splits a display name into the components of a vCard's N property. */
 export function parseNameParts({ name, givenName = '', familyName = '' }: NameRecord): NameParts {
   const prefixes: string[] = [];

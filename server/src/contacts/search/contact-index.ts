@@ -1,0 +1,92 @@
+import type { Contact, ContactMatch } from '@chamberline/contract/contacts';
+import { isStopWord } from '../../search/filler-words';
+import { Lexicon } from '../../search/lexicon';
+import { appendValue } from '../../search/multimap';
+import { getPronunciations, type Pronunciation } from '../../search/phonetics';
+import type { Reading } from '../../search/readings';
+import type { Concept } from '../../search/thesaurus/concepts';
+import type { ConceptMention, Thesaurus } from '../../search/thesaurus/thesaurus';
+import type { AnalysedValue, TextAnalyser } from './text-analyser';
+
+export type Field = ContactMatch['field'];
+
+/** One distinct text of a field. It is matched once, however many contacts share it. */
+export interface FieldValue {
+  field: Field;
+  text: string;
+  analysis: AnalysedValue;
+  contacts: Contact[];
+}
+
+export interface Posting {
+  value: FieldValue;
+  reading: Reading;
+}
+
+export interface ContactIndex {
+  thesaurus: Thesaurus;
+  names: Lexicon<Posting>;
+  /** The words of topics, keywords, departments and roles. */
+  subjects: Lexicon<Posting>;
+  namesByPhoneticCode: Map<string, { pronunciation: Pronunciation; postings: Posting[] }[]>;
+  mentionsByConcept: Map<Concept, { value: FieldValue; mention: ConceptMention }[]>;
+}
+
+const FIELD_READERS: [Field, (contact: Contact) => string[]][] = [
+  ['name', ({ name }) => [name]],
+  ['topic', ({ topics }) => topics],
+  ['keyword', ({ keywords }) => keywords],
+  ['department', ({ department }) => [department]],
+  ['role', ({ role }) => [role]],
+];
+
+function addName(index: ContactIndex, value: FieldValue): void {
+  const { readings, mainTerms } = value.analysis;
+  for (const reading of readings) {
+    if (!reading.terms.every((term) => mainTerms.includes(term))) continue;
+    index.names.addWord(reading.word).postings.push({ value, reading });
+  }
+}
+
+function addSubject(index: ContactIndex, value: FieldValue): void {
+  for (const reading of value.analysis.readings) {
+    if (reading.terms.every(({ token }) => isStopWord(token))) continue;
+    index.subjects.addWord(reading.word).postings.push({ value, reading });
+  }
+  for (const mention of value.analysis.mentions) {
+    appendValue(index.mentionsByConcept, mention.concept, { value, mention });
+  }
+}
+
+function addPronunciations(index: ContactIndex): void {
+  for (const { word, postings } of index.names.entries) {
+    for (const pronunciation of getPronunciations(word.text)) {
+      for (const code of pronunciation.codes) {
+        appendValue(index.namesByPhoneticCode, code, { pronunciation, postings });
+      }
+    }
+  }
+}
+
+export function buildContactIndex(contacts: Contact[], analyser: TextAnalyser): ContactIndex {
+  const index: ContactIndex = {
+    thesaurus: analyser.thesaurus,
+    names: new Lexicon(),
+    subjects: new Lexicon(),
+    namesByPhoneticCode: new Map(),
+    mentionsByConcept: new Map(),
+  };
+  for (const [field, readTexts] of FIELD_READERS) {
+    const contactsByText = new Map<string, Contact[]>();
+    for (const contact of contacts) {
+      for (const text of new Set(readTexts(contact))) appendValue(contactsByText, text, contact);
+    }
+    for (const [text, owners] of contactsByText) {
+      const value = { field, text, contacts: owners };
+      if (field === 'name') addName(index, { ...value, analysis: analyser.analyseName(text) });
+      else addSubject(index, { ...value, analysis: analyser.analyseSubject(text) });
+    }
+  }
+  addPronunciations(index);
+  return index;
+}

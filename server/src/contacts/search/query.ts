@@ -1,0 +1,102 @@
+import { splitCompound } from '../../search/compounds';
+import { isFillerWord } from '../../search/filler-words';
+import { type AnalysedText, analyseTokens, type Reading, type Term } from '../../search/readings';
+import type { ConceptMention } from '../../search/thesaurus/thesaurus';
+import { findCorrections } from '../../search/typos';
+import { type Token, tokeniseText, type Word } from '../../search/words';
+import { listTitles, parseNameParts } from '../name-parts';
+import type { ContactIndex } from './contact-index';
+import { selectTerms } from './text-analyser';
+import { TYPO_STRENGTH } from './weights';
+
+export interface Query extends AnalysedText {
+  /** The terms that are looked up in the index. The others only add to a match. */
+  searchTerms: Term[];
+  /** What a complete match covers: the search terms, and fillers that are part of a phrase. */
+  requiredTerms: Term[];
+  titleTerms: Term[];
+  /** The family name, if the query were a name. */
+  familyNameTerms: Term[];
+  mentions: ConceptMention[];
+}
+
+// These bound the cost of a query. No question of 200 characters comes near them.
+const MAX_TOKEN_COUNT = 50;
+const MAX_SEARCH_TERM_COUNT = 20;
+const MAX_CORRECTED_WORD_COUNT = 4;
+
+// The thesaurus is large enough to hold a near miss of many a short word: "hiking", "hiring".
+const MIN_THESAURUS_EDIT_LENGTH = { slip: 5, oneEdit: 7, twoEdits: 10, doubtful: Infinity };
+
+function startsIndexedWord({ names, subjects }: ContactIndex, word: Word): boolean {
+  return names.hasPrefix(word) || subjects.hasPrefix(word) || subjects.findForms(word).length > 0;
+}
+
+function splitQueryToken(index: ContactIndex, token: Token): Word[] {
+  const { word } = token;
+  const { en: englishSpellings, de: germanSpellings } = index.thesaurus.spellings;
+  if (isFillerWord(token) || startsIndexedWord(index, word)) return [word];
+
+  const isGerman = (spelling: string): boolean => germanSpellings.has(spelling);
+  const isKnown = (spelling: string): boolean =>
+    isGerman(spelling) || index.subjects.findBySpelling(spelling).length > 0;
+  const parts = splitCompound(word, isKnown);
+  // "Trademark" splits because both halves are known. Only German may leave a half unknown.
+  if (parts.every(({ key }) => isKnown(key))) return parts;
+  return englishSpellings.has(word.key) ? [word] : parts;
+}
+
+function correctReading({ subjects, thesaurus }: ContactIndex, reading: Reading): Reading[] {
+  const { word: typedWord, terms } = reading;
+  const corrections = [
+    ...findCorrections(subjects, typedWord).filter(({ kind }) => kind !== 'doubtful'),
+    ...findCorrections(thesaurus.lexicon, typedWord).filter(
+      ({ kind }) => typedWord.key.length >= MIN_THESAURUS_EDIT_LENGTH[kind],
+    ),
+  ];
+  return corrections
+    .filter(({ word }, index) => corrections.findIndex((c) => c.word.key === word.key) === index)
+    .map(({ word, kind }) => ({ kind: 'corrected', word, terms, strength: TYPO_STRENGTH[kind] }));
+}
+
+/** A word is corrected only when neither the directory nor the thesaurus has it as typed. */
+function createCorrectedReadings(index: ContactIndex, readings: Reading[]): Reading[] {
+  return readings
+    .filter(({ kind, terms }) => kind === 'typed' && !terms.some((t) => isFillerWord(t.token)))
+    .filter(({ word }) => !startsIndexedWord(index, word) && !index.thesaurus.hasWord(word))
+    .sort((left, right) => right.word.key.length - left.word.key.length)
+    .slice(0, MAX_CORRECTED_WORD_COUNT)
+    .flatMap((reading) => correctReading(index, reading));
+}
+
+/** Fillers and titles are searched for only when the query has nothing else: "Will", "Mag". */
+function selectSearchTerms(terms: Term[], titleTerms: Term[], mentionedTerms: Term[]): Term[] {
+  const untitledTerms = terms.filter((term) => !titleTerms.includes(term));
+  const contentTerms = untitledTerms.filter(({ token, word }) => !isFillerWord({ ...token, word }));
+  const searchTerms = [contentTerms, mentionedTerms, untitledTerms].find(
+    ({ length }) => length > 0,
+  );
+  return (searchTerms ?? terms).slice(0, MAX_SEARCH_TERM_COUNT);
+}
+
+export function parseQuery(index: ContactIndex, text: string): Query {
+  const analysis = analyseTokens(tokeniseText(text).slice(0, MAX_TOKEN_COUNT), {
+    splitToken: (token) => splitQueryToken(index, token),
+    canJoin: () => true,
+  });
+  const { terms } = analysis;
+  const readings = [...analysis.readings, ...createCorrectedReadings(index, analysis.readings)];
+  const mentions = index.thesaurus.findMentions(readings);
+  const mentionedTerms = [...new Set(mentions.flatMap((mention) => mention.terms))];
+  const titleTerms = selectTerms(terms, listTitles(text).join(' '));
+  const searchTerms = selectSearchTerms(terms, titleTerms, mentionedTerms);
+  return {
+    terms,
+    readings: readings.filter((reading) => reading.terms.some((t) => searchTerms.includes(t))),
+    searchTerms,
+    requiredTerms: [...new Set([...searchTerms, ...mentionedTerms])],
+    titleTerms: titleTerms.filter((term) => !searchTerms.includes(term)),
+    familyNameTerms: selectTerms(terms, parseNameParts({ name: text }).family),
+    mentions,
+  };
+}

@@ -1,0 +1,72 @@
+import { appendValue } from '../../search/multimap';
+import { sumShares, type Term } from '../../search/readings';
+import { compareWords } from '../../search/words';
+import type { FieldValue } from './contact-index';
+import { comparePrefix, type Hit } from './hits';
+import type { Query } from './query';
+import { STRENGTH } from './weights';
+
+/** All that the query found in one field value. */
+export interface ValueMatch {
+  value: FieldValue;
+  hits: Hit[];
+  /** The fraction of the value's main terms that the hits cover. */
+  coverage: number;
+}
+
+/** Fillers and titles count in a value that is found anyway: "Dr. Huber", "Will Smith". */
+function findFillerHits(value: FieldValue, fillerTerms: Term[]): Hit[] {
+  const hits: Hit[] = [];
+  for (const queryTerm of fillerTerms) {
+    for (const valueTerm of value.analysis.terms) {
+      const similarity = compareWords(queryTerm.word, valueTerm.word);
+      const prefixFactor = value.field === 'name' && comparePrefix(queryTerm.word, valueTerm.word);
+      const strength = similarity || STRENGTH.namePrefix * Number(prefixFactor);
+      if (strength === 0) continue;
+      const kind = similarity > 0 ? 'word' : 'fragment';
+      hits.push({ kind, strength, queryTerms: [queryTerm], value, valueTerms: [valueTerm] });
+    }
+  }
+  return hits;
+}
+
+function compareHits(left: Hit, right: Hit): number {
+  const looseOrder = Number(left.kind === 'loose') - Number(right.kind === 'loose');
+  const getWeight = (hit: Hit): number => hit.strength * sumShares(hit.queryTerms);
+  return looseOrder || getWeight(right) - getWeight(left);
+}
+
+function shareTerm(left: Term[], right: Term[]): boolean {
+  return left.some((term) => right.includes(term));
+}
+
+/** Pairs each word of a name with one word of the query: the "M" of "M Müller" is not Müller's. */
+function selectDisjointHits(hits: Hit[]): Hit[] {
+  const selected: Hit[] = [];
+  for (const hit of hits.toSorted(compareHits)) {
+    const isTaken = selected.some(
+      ({ queryTerms, valueTerms }) =>
+        shareTerm(queryTerms, hit.queryTerms) || shareTerm(valueTerms, hit.valueTerms),
+    );
+    if (!isTaken) selected.push(hit);
+  }
+  return selected;
+}
+
+function computeCoverage({ analysis: { mainTerms } }: FieldValue, hits: Hit[]): number {
+  const coveredTerms = mainTerms.filter((term) =>
+    hits.some((hit) => hit.valueTerms.includes(term)),
+  );
+  return sumShares(coveredTerms) / sumShares(mainTerms);
+}
+
+export function groupHitsByValue(query: Query, allHits: Hit[]): ValueMatch[] {
+  const fillerTerms = query.terms.filter((term) => !query.searchTerms.includes(term));
+  const hitsByValue = new Map<FieldValue, Hit[]>();
+  for (const hit of allHits) appendValue(hitsByValue, hit.value, hit);
+  return [...hitsByValue].map(([value, searchHits]) => {
+    const valueHits = searchHits.concat(findFillerHits(value, fillerTerms));
+    const hits = value.field === 'name' ? selectDisjointHits(valueHits) : valueHits;
+    return { value, hits, coverage: computeCoverage(value, hits) };
+  });
+}
