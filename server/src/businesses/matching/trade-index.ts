@@ -1,4 +1,4 @@
-import { MIN_HEAD_LENGTH, parseTradeWord, parseTradeWords, type TradeWord } from './trade-words';
+import { MIN_HEAD_LENGTH, parseAllTradeWords, parseTradeWord, type TradeWord } from './trade-words';
 import { appendToGroup, type Trade } from './vocabulary';
 
 type WordComparison = (typed: TradeWord, stored: TradeWord) => boolean;
@@ -23,7 +23,7 @@ export class TradeIndex {
     this.trades.push(trade);
     // "E-Commerce" is also typed as one word.
     const hyphenatedWords = (trade.name.match(/\p{L}+(-\p{L}+)+/gu) ?? []).map(parseTradeWord);
-    for (const word of [...parseTradeWords(trade.name), ...hyphenatedWords]) {
+    for (const word of [...parseAllTradeWords(trade.name), ...hyphenatedWords]) {
       const posting = this.postingsByText.get(word.text) ?? this.addWord(word);
       posting.trades.push(trade);
     }

@@ -23,6 +23,8 @@ const MAX_CACHED_TRADE_COUNT = 200_000;
 /** Each corrected word costs a scan of the vocabulary. */
 const MAX_CORRECTED_WORD_COUNT = 8;
 const MIN_CORRECTED_STEM_LENGTH = 5;
+/** Ranks the inflection that was typed above the others. */
+const INFLECTION_PENALTY = 0.5;
 
 /** Resolves the trade field. */
 export class TradeMatcher {
@@ -115,7 +117,7 @@ export class TradeMatcher {
     for (const { text, spellings, stems } of this.index.listWords().concat(this.synonyms.words)) {
       const typoCount = Math.min(
         countFewestTypos(typed.spellings, spellings),
-        countFewestTypos(typedStems, stems),
+        countFewestTypos(typedStems, stems) + INFLECTION_PENALTY,
       );
       if (typoCount === Infinity) continue;
       candidates.push({ text, typoCount, firmCount: sumFirmCounts(this.findTrades(text)) });

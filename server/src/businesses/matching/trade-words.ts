@@ -64,10 +64,14 @@ export function parseTradeWord(text: string): TradeWord {
   return { text, spellings, stems, modifiers };
 }
 
+export function parseAllTradeWords(text: string): TradeWord[] {
+  const wordTexts = text.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
+  return wordTexts.map(parseTradeWord).filter((word) => word.spellings[0] !== '');
+}
+
+/** Drops stop words, unless `text` has no other word. */
 export function parseTradeWords(text: string): TradeWord[] {
-  const words = (text.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [])
-    .map(parseTradeWord)
-    .filter((word) => word.spellings[0] !== '');
+  const words = parseAllTradeWords(text);
   const contentWords = words.filter((word) => !STOP_WORDS.has(word.spellings[0]!));
   return contentWords.length > 0 ? contentWords : words;
 }
