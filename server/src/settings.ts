@@ -74,6 +74,7 @@ export const settingsShape = {
     .templateLiteral(['0x', z.string().regex(/^[0-9a-fA-F]{64}$/)], 'Must be 0x and 64 hex digits')
     .optional(),
   PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+  PUSH_IOS_BUNDLE_ID: z.string().default('app.chamberline.mobile'),
 };
 
 const settingsSchema = z.object(settingsShape);
