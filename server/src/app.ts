@@ -77,6 +77,6 @@ export async function buildApp(
     });
   }
   await saveChamberProfile(database, settings);
-  for (const module of MODULES) await module.startWorkers?.(context, app);
+  for (const module of MODULES) await module.startWorkers?.(context);
   return { app, context };
 }

@@ -41,5 +41,5 @@ export interface ServerModule {
   registerOpenRoutes?: RouteRegistrar;
   registerMemberRoutes?: RouteRegistrar;
   registerOfficeRoutes?: RouteRegistrar;
-  startWorkers?: (context: ServerContext, app: App) => Promise<void>;
+  startWorkers?: (context: ServerContext) => Promise<void>;
 }
