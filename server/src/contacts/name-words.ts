@@ -17,7 +17,7 @@ const PREFIX_TITLES = createWordSet(`
 // Without a full stop these may be names: Phil, Nat, Pol.
 const ABBREVIATED_PREFIX_TITLES = createWordSet(`
   univ priv doz dra dott dkff kfm kffr wirt wirtsch inf ass jur iur rer soc oec nat pol techn
-  phil med habil hc mult lic mstr rev cllr hon
+  phil med habil hc mult lic mstr bmstr arch dir mgr stb rev cllr hon
 `);
 
 const SUFFIX_TITLES = createWordSet(`

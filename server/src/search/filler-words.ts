@@ -2,6 +2,7 @@ import { stopwords as englishStopWords } from '@orama/stopwords/english';
 import { stopwords as germanStopWords } from '@orama/stopwords/german';
 import fillerWords from './filler-words.json';
 import { foldSpellings } from './fold-text';
+import type { Term } from './readings';
 import type { Token } from './words';
 
 const ENGLISH_ENDING = /(s|ed|ing)$/;
@@ -25,4 +26,9 @@ export function isFillerWord(token: Token): boolean {
     GERMAN_FILLER_WORDS.has(key) ||
     englishForms.some((form) => ENGLISH_FILLER_WORDS.has(form))
   );
+}
+
+/** A part of a compound can be a filler too: "Zoll-beratung". */
+export function isFillerTerm({ token, word }: Term): boolean {
+  return isFillerWord({ ...token, word });
 }

@@ -8,6 +8,9 @@ export interface LexiconEntry<Posting> {
   postings: Posting[];
 }
 
+// Fewer letters are not the first part of a compound: "Teller" is not part of "Hotellerie".
+const MIN_INFIX_OFFSET = 3;
+
 /** An inverted index whose words are found by spelling, stem, prefix, infix or edit distance. */
 export class Lexicon<Posting> {
   readonly entries: LexiconEntry<Posting>[] = [];
@@ -55,7 +58,7 @@ export class Lexicon<Posting> {
     return this.entries.filter(
       ({ word }) =>
         word.key.length > key.length &&
-        word.spellings.some((spelling) => spelling.includes(key, 1)),
+        word.spellings.some((spelling) => spelling.includes(key, MIN_INFIX_OFFSET)),
     );
   }
 

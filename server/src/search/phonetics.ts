@@ -3,64 +3,54 @@ import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { foldText } from './fold-text';
 import { memoiseByText } from './memoise';
-import { collapseDoubleLetters } from './typos';
+import { respellHeardName, respellWrittenName } from './respellings';
 
 export interface Pronunciation {
-  /** German and English phonetic codes. Names that sound alike share one. */
+  /** Names that sound alike share a code. */
   codes: string[];
-  /** The name with one spelling for each sound. */
-  respelling: string;
+  /** The name with one letter for each sound, in each language that it may come from. */
+  respellings: { exact: string; merged: string }[];
 }
 
-const MAX_RESPELLING_DIFFERENCE = 1 / 3;
+const VOWELS = /[aeiouWY]/g;
+const SIMILAR_SOUNDS: Record<string, string> = { b: 'p', d: 't', g: 'k', u: 'o', W: 'o', Y: 'i' };
 
-const RESPELLINGS: [pattern: RegExp, replacement: string][] = [
-  [/^k(?=n)|^w(?=r)|(?<=[aeiou])g?h(?![aeiou])|(?<=..[^aeiou])e$/g, ''],
-  [/[ae][iy]|[ie]e|ea|[yj]/g, 'i'],
-  [/ae/g, 'e'],
-  [/oo|ou|ue/g, 'u'],
-  [/t?sch|t?ch|sh|c[sz]/g, 'c'],
-  [/c?k|q/g, 'c'],
-  [/p[hf]|[vw]/g, 'f'],
-  [/[st]?z/g, 's'],
-  [/th|dt/g, 't'],
-];
-
-// Folding drops the mark that gives these letters their sound.
-const SOUNDS_OF_LETTERS: [pattern: RegExp, replacement: string][] = [
-  [/[čćç]/g, 'tsch'],
-  [/[šşșśžż]/g, 'sch'],
-  [/ř/g, 'rsch'],
-  [/ğ/g, ''],
-  [/ä/g, 'e'],
-];
-
-function applyReplacements(text: string, replacements: [RegExp, string][]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+function mergeSimilarSounds(respelling: string): string {
+  return respelling.replaceAll(/[bdguWY]/g, (sound) => SIMILAR_SOUNDS[sound] ?? sound);
 }
 
-function computeCodes(spelling: string): string[] {
-  return [colognePhonetic(spelling), ...doubleMetaphone(spelling)];
+function createPronunciation(name: string, respellings: string[]): Pronunciation {
+  const spelling = foldText(name);
+  const consonants = respellings.map((respelling) => `=${respelling.replace(VOWELS, '')}`);
+  const codes = new Set([colognePhonetic(spelling), ...doubleMetaphone(spelling), ...consonants]);
+  return {
+    codes: [...codes],
+    respellings: respellings.map((exact) => ({ exact, merged: mergeSimilarSounds(exact) })),
+  };
 }
 
-/** `name` is one lower-case word with its accents. */
-export const getPronunciations = memoiseByText((name): Pronunciation[] => {
-  const spellings = new Set([name, applyReplacements(name, SOUNDS_OF_LETTERS)].map(foldText));
-  return [...spellings].map((spelling) => {
-    const respelling = collapseDoubleLetters(applyReplacements(spelling, RESPELLINGS));
-    return { codes: [...new Set([...computeCodes(spelling), respelling])], respelling };
-  });
-});
+export function getHeardPronunciation(name: string): Pronunciation {
+  return createPronunciation(name, respellHeardName(name));
+}
+
+export const getWrittenPronunciation = memoiseByText((name) =>
+  createPronunciation(name, respellWrittenName(name)),
+);
 
 /**
- * Returns 0 for names that sound different, and up to 1 for names that sound the same. Phonetic
- * codes alone are too coarse for this: they equate "pizza" with "Busch".
+ * Grades two names that share a code, from 0 to 1 for the same sound. The codes alone are too
+ * coarse: they equate "pizza" with "Busch".
  */
-export function compareSounds(left: Pronunciation, right: Pronunciation): number {
-  const length = Math.max(left.respelling.length, right.respelling.length);
-  const difference = distance(left.respelling, right.respelling) / length;
-  return difference < MAX_RESPELLING_DIFFERENCE ? 1 - difference : 0;
+export function compareSounds(heard: Pronunciation, written: Pronunciation): number {
+  let similarity = 0;
+  for (const left of heard.respellings) {
+    for (const right of written.respellings) {
+      // A similar sound (Pichler, Bichler) counts as half an edit.
+      const editCount =
+        (distance(left.exact, right.exact) + distance(left.merged, right.merged)) / 2;
+      const difference = editCount / Math.max(left.exact.length, right.exact.length, 1);
+      similarity = Math.max(similarity, 1 - difference);
+    }
+  }
+  return similarity;
 }

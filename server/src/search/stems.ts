@@ -5,7 +5,8 @@ export const LANGUAGES = ['en', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type Stems = Record<Language, string>;
 
-const MIN_INFLECTED_LENGTH = 4;
+// "Gas", "bus" and "OSS" are not plurals.
+const SHORT_WORD_WITH_FINAL_S = /^..?s$/;
 
 // Stemming would equate each of these with an unrelated word: customs with customer, marketing
 // with market, liquidation with liquidity.
@@ -20,7 +21,7 @@ const PAST_PARTICIPLE = /^ge(.{4,}?)(?:(?<=[dt])et|(?<=[gkr])t)$/;
 
 /** The language of a word is unknown, so `key` (folded, with umlauts as digraphs) gets both. */
 export function computeStems(key: string): Stems {
-  if (key.length < MIN_INFLECTED_LENGTH) return { en: key, de: key };
+  if (SHORT_WORD_WITH_FINAL_S.test(key)) return { en: key, de: key };
   const protectedWord = [key, key.replace(/s$/, '')].find((form) => PROTECTED_WORDS.has(form));
   if (protectedWord) return { en: `=${protectedWord}`, de: `=${protectedWord}` };
   const germanForm = key.replace(UMLAUT_DIGRAPH, '').replace(PAST_PARTICIPLE, '$1');

@@ -8,8 +8,23 @@ export interface Correction<Posting> extends LexiconEntry<Posting> {
   kind: TypoKind;
 }
 
-const MIN_LENGTH = { doubtful: 3, slip: 4, oneEdit: 5, firstLetter: 7, twoEdits: 8 };
+const MIN_LENGTH = {
+  doubtful: 3,
+  slip: 4,
+  oneEdit: 5,
+  firstLetter: 6,
+  anyLetter: 8,
+  twoEdits: 8,
+  anyTwoEdits: 11,
+};
 const MAX_LENGTH = 40;
+
+// Adjacent letters are neighbours on an English or German keyboard, or sound alike.
+const CONFUSABLE_LETTERS = [
+  'qwertyuiop tzu asdfghjkl zxcvbnm yx',
+  'qawsedrftgyhujikolp gzh azsxdcfvgbhnjmk ays',
+  'aeiaoeuaou iyji bp dt gkcsz cz kq fvw',
+].join(' ');
 
 function listTranspositions(text: string): string[] {
   return [...text.slice(1)].map(
@@ -21,19 +36,32 @@ export function collapseDoubleLetters(text: string): string {
   return text.replaceAll(/(.)\1+/g, '$1');
 }
 
+/** The less likely an edit is as a typo, the longer the word must be: "horse" is not "house". */
+function getMinLengthForEdit(typed: string, intended: string): number {
+  const index = [...typed].findIndex((letter, letterIndex) => letter !== intended[letterIndex]);
+  const [wrong, right] = [typed.charAt(index), intended.charAt(index)];
+  const isConfusable = [wrong + right, right + wrong].some((pair) =>
+    CONFUSABLE_LETTERS.includes(pair),
+  );
+  if (typed.length === intended.length && !isConfusable) return MIN_LENGTH.anyLetter;
+  return index === 0 ? MIN_LENGTH.firstLetter : MIN_LENGTH.oneEdit;
+}
+
 function classifySingleEdit(typed: string, intended: string): TypoKind {
   const length = Math.max(typed.length, intended.length);
   if (length < MIN_LENGTH.slip) return 'doubtful';
   if (collapseDoubleLetters(typed) === collapseDoubleLetters(intended)) return 'slip';
-  if (typed[0] === intended[0]) return length >= MIN_LENGTH.oneEdit ? 'oneEdit' : 'doubtful';
-  // Another first letter usually makes another word: "weather", "leather".
-  const minLength = typed.length === intended.length ? MIN_LENGTH.twoEdits : MIN_LENGTH.firstLetter;
-  return length >= minLength ? 'oneEdit' : 'doubtful';
+  return length >= getMinLengthForEdit(typed, intended) ? 'oneEdit' : 'doubtful';
 }
 
+/** Two edits turn most words into others, so the word must be long or keep its consonants. */
 function classifyDoubleEdit(typed: string, intended: string): TypoKind {
-  const isLong = Math.max(typed.length, intended.length) >= MIN_LENGTH.twoEdits;
-  return isLong && typed.slice(0, 2) === intended.slice(0, 2) ? 'twoEdits' : 'doubtful';
+  const [typedConsonants, intendedConsonants] = [typed, intended].map((text) =>
+    collapseDoubleLetters(text).replaceAll(/[aeiouy]/g, ''),
+  );
+  const minLength =
+    typedConsonants === intendedConsonants ? MIN_LENGTH.twoEdits : MIN_LENGTH.anyTwoEdits;
+  return typed.length >= minLength && typed[0] === intended[0] ? 'twoEdits' : 'doubtful';
 }
 
 /** Returns the nearest words of `lexicon` that `word` may be a mistyping of. */
@@ -54,7 +82,7 @@ export function findCorrections<Posting>(
       .findByDistance(word, 1)
       .map((entry) => ({ ...entry, kind: classifySingleEdit(key, entry.word.key) })),
   ];
-  if (nearest.length > 0 || key.length < MIN_LENGTH.twoEdits - 1) return nearest;
+  if (nearest.length > 0 || key.length < MIN_LENGTH.twoEdits) return nearest;
   return lexicon
     .findByDistance(word, 2)
     .map((entry) => ({ ...entry, kind: classifyDoubleEdit(key, entry.word.key) }));

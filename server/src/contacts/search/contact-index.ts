@@ -2,7 +2,7 @@ import type { Contact, ContactMatch } from '@chamberline/contract/contacts';
 import { isStopWord } from '../../search/filler-words';
 import { Lexicon } from '../../search/lexicon';
 import { appendValue } from '../../search/multimap';
-import { getPronunciations, type Pronunciation } from '../../search/phonetics';
+import { getWrittenPronunciation, type Pronunciation } from '../../search/phonetics';
 import type { Reading } from '../../search/readings';
 import type { Concept } from '../../search/thesaurus/concepts';
 import type { ConceptMention, Thesaurus } from '../../search/thesaurus/thesaurus';
@@ -60,11 +60,9 @@ function addSubject(index: ContactIndex, value: FieldValue): void {
 
 function addPronunciations(index: ContactIndex): void {
   for (const { word, postings } of index.names.entries) {
-    for (const pronunciation of getPronunciations(word.text)) {
-      for (const code of pronunciation.codes) {
-        appendValue(index.namesByPhoneticCode, code, { pronunciation, postings });
-      }
-    }
+    const pronunciation = getWrittenPronunciation(word.text);
+    const name = { pronunciation, postings };
+    for (const code of pronunciation.codes) appendValue(index.namesByPhoneticCode, code, name);
   }
 }
 

@@ -20,6 +20,7 @@ export function createHits(
   kind: Hit['kind'],
   strength: number,
 ): Hit[] {
+  if (strength === 0) return [];
   const isAsTyped = queryReading.kind === 'typed' || queryReading.kind === 'joined';
   return postings.map(({ value, reading }) => ({
     kind: isAsTyped ? kind : 'loose',

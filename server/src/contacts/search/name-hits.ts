@@ -1,4 +1,4 @@
-import { compareSounds, getPronunciations } from '../../search/phonetics';
+import { compareSounds, getHeardPronunciation } from '../../search/phonetics';
 import type { Reading } from '../../search/readings';
 import { findCorrections } from '../../search/typos';
 import { compareWords } from '../../search/words';
@@ -9,6 +9,8 @@ import { STRENGTH, TYPO_STRENGTH } from './weights';
 
 const MAX_NAME_WORD_COUNT = 5;
 const MIN_SOUND_LENGTH = 2;
+const MIN_SOUND_SIMILARITY = 0.8;
+const MIN_SUPPORTING_SOUND_SIMILARITY = 0.5;
 const OTHER_NAME_PART_FACTOR = 0.96;
 
 function findLiteralHits({ names }: ContactIndex, reading: Reading, allowsPrefix: boolean): Hit[] {
@@ -32,12 +34,14 @@ function findTypoHits({ names }: ContactIndex, reading: Reading): Hit[] {
 
 function findSoundHits({ namesByPhoneticCode }: ContactIndex, reading: Reading): Hit[] {
   if (reading.word.key.length < MIN_SOUND_LENGTH) return [];
-  return getPronunciations(reading.word.text).flatMap((heard) => {
-    const names = new Set(heard.codes.flatMap((code) => namesByPhoneticCode.get(code) ?? []));
-    return [...names].flatMap(({ pronunciation, postings }) => {
-      const strength = STRENGTH.sameSound * compareSounds(heard, pronunciation);
-      return strength > 0 ? createHits(reading, postings, 'loose', strength) : [];
-    });
+  const heard = getHeardPronunciation(reading.word.text);
+  const names = new Set(heard.codes.flatMap((code) => namesByPhoneticCode.get(code) ?? []));
+  return [...names].flatMap(({ pronunciation, postings }) => {
+    const similarity = compareSounds(heard, pronunciation);
+    if (similarity < MIN_SUPPORTING_SOUND_SIMILARITY) return [];
+    const isClose = similarity >= MIN_SOUND_SIMILARITY;
+    const strength = isClose ? STRENGTH.sameSound * similarity : STRENGTH.supporting;
+    return createHits(reading, postings, 'loose', strength);
   });
 }
 

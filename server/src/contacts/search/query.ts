@@ -1,5 +1,5 @@
 import { splitCompound } from '../../search/compounds';
-import { isFillerWord } from '../../search/filler-words';
+import { isFillerTerm, isFillerWord } from '../../search/filler-words';
 import { type AnalysedText, analyseTokens, type Reading, type Term } from '../../search/readings';
 import type { ConceptMention } from '../../search/thesaurus/thesaurus';
 import { findCorrections } from '../../search/typos';
@@ -26,7 +26,7 @@ const MAX_SEARCH_TERM_COUNT = 20;
 const MAX_CORRECTED_WORD_COUNT = 4;
 
 // The thesaurus is large enough to hold a near miss of many a short word: "hiking", "hiring".
-const MIN_THESAURUS_EDIT_LENGTH = { slip: 5, oneEdit: 7, twoEdits: 10, doubtful: Infinity };
+const MIN_THESAURUS_EDIT_LENGTH = { slip: 5, oneEdit: 9, twoEdits: 10, doubtful: Infinity };
 
 function startsIndexedWord({ names, subjects }: ContactIndex, word: Word): boolean {
   return names.hasPrefix(word) || subjects.hasPrefix(word) || subjects.findForms(word).length > 0;
@@ -54,15 +54,21 @@ function correctReading({ subjects, thesaurus }: ContactIndex, reading: Reading)
       ({ kind }) => typedWord.key.length >= MIN_THESAURUS_EDIT_LENGTH[kind],
     ),
   ];
-  return corrections
-    .filter(({ word }, index) => corrections.findIndex((c) => c.word.key === word.key) === index)
-    .map(({ word, kind }) => ({ kind: 'corrected', word, terms, strength: TYPO_STRENGTH[kind] }));
+  const correctionByKey = new Map(
+    corrections.map((correction) => [correction.word.key, correction]),
+  );
+  return [...correctionByKey.values()].map(({ word, kind }) => ({
+    kind: 'corrected',
+    word,
+    terms,
+    strength: TYPO_STRENGTH[kind],
+  }));
 }
 
 /** A word is corrected only when neither the directory nor the thesaurus has it as typed. */
 function createCorrectedReadings(index: ContactIndex, readings: Reading[]): Reading[] {
   return readings
-    .filter(({ kind, terms }) => kind === 'typed' && !terms.some((t) => isFillerWord(t.token)))
+    .filter(({ kind, terms }) => kind === 'typed' && !terms.every(isFillerTerm))
     .filter(({ word }) => !startsIndexedWord(index, word) && !index.thesaurus.hasWord(word))
     .sort((left, right) => right.word.key.length - left.word.key.length)
     .slice(0, MAX_CORRECTED_WORD_COUNT)
@@ -72,7 +78,7 @@ function createCorrectedReadings(index: ContactIndex, readings: Reading[]): Read
 /** Fillers and titles are searched for only when the query has nothing else: "Will", "Mag". */
 function selectSearchTerms(terms: Term[], titleTerms: Term[], mentionedTerms: Term[]): Term[] {
   const untitledTerms = terms.filter((term) => !titleTerms.includes(term));
-  const contentTerms = untitledTerms.filter(({ token, word }) => !isFillerWord({ ...token, word }));
+  const contentTerms = untitledTerms.filter((term) => !isFillerTerm(term));
   const searchTerms = [contentTerms, mentionedTerms, untitledTerms].find(
     ({ length }) => length > 0,
   );
@@ -92,7 +98,9 @@ export function parseQuery(index: ContactIndex, text: string): Query {
   const searchTerms = selectSearchTerms(terms, titleTerms, mentionedTerms);
   return {
     terms,
-    readings: readings.filter((reading) => reading.terms.some((t) => searchTerms.includes(t))),
+    readings: readings.filter((reading) =>
+      reading.terms.some((term) => searchTerms.includes(term)),
+    ),
     searchTerms,
     requiredTerms: [...new Set([...searchTerms, ...mentionedTerms])],
     titleTerms: titleTerms.filter((term) => !searchTerms.includes(term)),

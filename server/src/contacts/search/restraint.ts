@@ -3,8 +3,9 @@ import { sumShares, type Term } from '../../search/readings';
 import type { Thesaurus } from '../../search/thesaurus/thesaurus';
 import type { Hit } from './hits';
 import type { Query } from './query';
+import { coversTerms } from './tiers';
 import type { ValueMatch } from './value-matches';
-import { STRENGTH } from './weights';
+import { STRENGTH, TYPO_STRENGTH } from './weights';
 
 const EVIDENCE_PER_UNKNOWN_SHARE = 1.2;
 
@@ -14,8 +15,10 @@ function canFindContact({ strength }: Hit): boolean {
 
 /** The more of a query is unknown to the directory and the thesaurus, the more a match must show. */
 export function computeMinEvidence(query: Query, hits: Hit[], thesaurus: Thesaurus): number {
+  const hasOnlyFillers = query.terms.every(({ token }) => isFillerWord(token));
+  if (hasOnlyFillers && query.mentions.length === 0) return Infinity;
   const isKnown = (term: Term): boolean =>
-    (!isFillerWord(term.token) && thesaurus.hasWord(term.word)) ||
+    thesaurus.hasWord(term.word) ||
     query.mentions.some(({ terms }) => terms.includes(term)) ||
     hits.some((hit) => canFindContact(hit) && hit.queryTerms.includes(term));
   const unknownTerms = query.searchTerms.filter((term) => !isKnown(term));
@@ -28,12 +31,23 @@ function computeSpecificity(query: Query, { value, coverage }: ValueMatch, hit: 
     terms.every((term) => hit.queryTerms.includes(term)),
   );
   const isFamilyName =
-    hit.kind === 'word' &&
+    hit.strength >= TYPO_STRENGTH.oneEdit &&
     hit.valueTerms.some((term) => value.analysis.familyNameTerms.includes(term));
   return isSubject || isFamilyName ? 1 : coverage;
 }
 
+/** Two faint resemblances in one name confirm each other: "Jon Smit". */
+function resemblesFullName(query: Query, match: ValueMatch): boolean {
+  return (
+    match.value.field === 'name' &&
+    match.hits.length > 1 &&
+    query.searchTerms.length > 1 &&
+    coversTerms([match], query.searchTerms)
+  );
+}
+
 export function computeEvidence(query: Query, matches: ValueMatch[]): number {
+  if (matches.some((match) => resemblesFullName(query, match))) return Infinity;
   let evidence = 0;
   for (const term of query.searchTerms) {
     let best = 0;

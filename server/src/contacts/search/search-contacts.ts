@@ -6,7 +6,7 @@ import { rankContacts, type RankedContact } from './ranking';
 import { computeMinEvidence } from './restraint';
 import { scoreMatches } from './scores';
 import { findSubjectHits } from './subject-hits';
-import { groupHitsByValue } from './value-matches';
+import { groupHitsByValue, requireQuotedTerms } from './value-matches';
 
 function followsTitle({ titleTerms }: Query, { queryTerms }: Hit): boolean {
   return titleTerms.some(({ tokenIndex }) => tokenIndex + 1 === queryTerms[0]?.tokenIndex);
@@ -28,8 +28,10 @@ function findHits(index: ContactIndex, query: Query): Hit[] {
 
 /** Returns the contacts that match `text`, best first. docs/search.md states the rules. */
 export function searchContacts(index: ContactIndex, text: string): RankedContact[] {
-  const query = parseQuery(index, text);
-  const hits = findHits(index, query);
-  const matches = scoreMatches(query, groupHitsByValue(query, hits));
-  return rankContacts(query, matches, computeMinEvidence(query, hits, index.thesaurus));
+  const parsedQuery = parseQuery(index, text);
+  const hits = findHits(index, parsedQuery);
+  const matches = groupHitsByValue(parsedQuery, hits);
+  const query = requireQuotedTerms(parsedQuery, matches);
+  const minEvidence = computeMinEvidence(query, hits, index.thesaurus);
+  return rankContacts(query, scoreMatches(query, matches), minEvidence);
 }

@@ -19,7 +19,11 @@ function getMinPrefixLength({ terms }: Query, reading: Reading): number {
   return reading.terms.at(-1) === terms.at(-1) ? MIN_UNFINISHED_PREFIX_LENGTH : MIN_PREFIX_LENGTH;
 }
 
-function findWordHits({ subjects }: ContactIndex, query: Query, reading: Reading): Hit[] {
+function findWordHits(
+  { subjects, thesaurus }: ContactIndex,
+  query: Query,
+  reading: Reading,
+): Hit[] {
   const { word: typed } = reading;
   const isPrefix = typed.key.length >= getMinPrefixLength(query, reading);
   const isInfix = typed.key.length >= MIN_INFIX_LENGTH && reading.kind !== 'joined';
@@ -27,7 +31,12 @@ function findWordHits({ subjects }: ContactIndex, query: Query, reading: Reading
     ...subjects
       .findForms(typed)
       .map(({ word, postings }) =>
-        createHits(reading, postings, 'word', compareWords(typed, word)),
+        createHits(
+          reading,
+          postings,
+          'word',
+          compareWords(typed, word, thesaurus.getLanguages(word)),
+        ),
       ),
     ...(isPrefix ? subjects.findByPrefix(typed) : []).map(({ word, postings }) => {
       const strength = STRENGTH.subjectPrefix * comparePrefix(typed, word);

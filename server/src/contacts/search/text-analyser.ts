@@ -1,6 +1,6 @@
 import type { SynonymGroups } from '@chamberline/contract/search';
 import { splitCompound } from '../../search/compounds';
-import { isFillerWord } from '../../search/filler-words';
+import { isFillerTerm } from '../../search/filler-words';
 import { memoiseByText } from '../../search/memoise';
 import { type AnalysedText, analyseTokens, type Term } from '../../search/readings';
 import { type ConceptMention, Thesaurus } from '../../search/thesaurus/thesaurus';
@@ -54,11 +54,12 @@ export function createTextAnalyser(ownGroups: SynonymGroups): TextAnalyser {
   });
 
   function analyseSubject(text: string): AnalysedValue {
-    const { terms, readings } = analyseTokens(tokeniseText(text), {
+    const tokens = tokeniseText(text);
+    const { terms, readings } = analyseTokens(tokens, {
       splitToken: ({ word }) => splitGermanWord(word.text),
-      canJoin: (left, right) => isHyphenated(text, left, right),
+      canJoin: (left, right) => tokens.length === 2 || isHyphenated(text, left, right),
     });
-    const contentTerms = terms.filter(({ token }) => !isFillerWord(token));
+    const contentTerms = terms.filter((term) => !isFillerTerm(term));
     const mainTerms = contentTerms.length > 0 ? contentTerms : terms;
     const mentions = thesaurus.findMentions(readings);
     return { terms, readings, mainTerms, familyNameTerms: [], mentions };

@@ -70,3 +70,17 @@ export function groupHitsByValue(query: Query, allHits: Hit[]): ValueMatch[] {
     return { value, hits, coverage: computeCoverage(value, hits) };
   });
 }
+
+function isQuotedInFull({ value, hits }: ValueMatch): boolean {
+  return value.analysis.terms.every((term) =>
+    hits.some(({ kind, valueTerms }) => kind === 'word' && valueTerms.includes(term)),
+  );
+}
+
+/** Fillers become required when they complete a value, such as the department "Money Matters". */
+export function requireQuotedTerms(query: Query, matches: ValueMatch[]): Query {
+  const quotedTerms = matches
+    .filter((match) => match.value.field !== 'name' && isQuotedInFull(match))
+    .flatMap(({ hits }) => hits.flatMap(({ queryTerms }) => queryTerms));
+  return { ...query, requiredTerms: [...new Set([...query.requiredTerms, ...quotedTerms])] };
+}

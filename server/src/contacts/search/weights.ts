@@ -5,7 +5,7 @@ import type { Field } from './contact-index';
 export const STRENGTH = {
   subjectPrefix: 0.85,
   synonym: 0.8,
-  translation: 0.77,
+  translation: 0.74,
   infix: 0.7,
   namePrefix: 0.75,
   sameSound: 0.8,

@@ -96,6 +96,12 @@ export class Thesaurus {
     return this.lexicon.findForms(word).length > 0;
   }
 
+  /** Returns every language for a word that the thesaurus does not have. */
+  getLanguages({ key }: Word): readonly Language[] {
+    const languages = LANGUAGES.filter((language) => this.spellings[language].has(key));
+    return languages.length > 0 ? languages : LANGUAGES;
+  }
+
   findMentions(readings: Reading[]): ConceptMention[] {
     const mentions = readings.flatMap((reading) =>
       this.lexicon
@@ -112,7 +118,7 @@ export class Thesaurus {
       .map(({ word }) => word);
     for (const word of words) {
       this.lexicon.addWord(word);
-      for (const spelling of word.spellings) this.spellings[language ?? 'de'].add(spelling);
+      if (language) word.spellings.forEach((spelling) => this.spellings[language].add(spelling));
     }
     const keyWord = words.find(({ key }) => !GROUP_BY_SPELLING.has(key)) ?? words[0];
     if (!keyWord) return;
