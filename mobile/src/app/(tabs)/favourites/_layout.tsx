@@ -1,0 +1,3 @@
+export { HeaderlessStack as default } from '@/components/layout/HeaderlessStack';
+
+export const unstable_settings = { anchor: 'index' };

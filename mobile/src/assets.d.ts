@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const assetUrl: string;
+  export default assetUrl;
+}

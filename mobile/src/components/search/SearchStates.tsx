@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '@/components/feedback/QueryView';
+import { StateMessage } from '@/components/feedback/StateMessage';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button, Text } from '@/components/ui';
+import { Star, WifiOff } from '@/components/ui/icons';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import type { QueryState } from '@/lib/query/query-state';
+import { ServiceDeskCard } from './ServiceDeskCard';
+
+export function SearchOffline(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <StateMessage icon={WifiOff} title={t('search.offlineTitle')} text={t('search.offlineText')}>
+        <ServiceDeskCard />
+        <Button
+          variant="outline"
+          icon={Star}
+          label={t('search.openFavourites')}
+          onPress={() => router.navigate('/favourites')}
+        />
+      </StateMessage>
+    </ScrollBody>
+  );
+}
+
+export function SearchFallback({ query }: { query: QueryState<unknown> }): ReactNode {
+  return (
+    <ScrollBody>
+      <QueryFallback query={query} />
+      {query.error && <ServiceDeskCard />}
+    </ScrollBody>
+  );
+}
+
+export function ResultCount({ text }: { text: string }): ReactNode {
+  useAnnouncement(text);
+  return (
+    <Text role="status" variant="label" color="muted">
+      {text}
+    </Text>
+  );
+}

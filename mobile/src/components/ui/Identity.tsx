@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface IdentityProps {
+  picture: ReactNode;
+  name: string;
+  subtitle: string;
+  children?: ReactNode;
+}
+
+/** The centred head of a detail screen. */
+export function Identity({ picture, name, subtitle, children }: IdentityProps): ReactNode {
+  return (
+    <Column gap="xs" style={styles.identity}>
+      {picture}
+      <Text variant="title" headingLevel={2} isCentred style={styles.name}>
+        {name}
+      </Text>
+      {subtitle !== '' && (
+        <Text color="muted" isCentred>
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center' },
+  name: { marginTop: space.sm },
+});

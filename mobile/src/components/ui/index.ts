@@ -1,0 +1,18 @@
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Button, type ButtonProps } from './Button';
+export { Card, RowCard, useRowPictureSize } from './Card';
+export { IconButton, type IconButtonProps } from './IconButton';
+export { IconDisc } from './IconDisc';
+export { IconLine } from './IconLine';
+export { Identity } from './Identity';
+export { ListRow, RowGroup } from './ListRow';
+export { Pill, PillGroup } from './Pill';
+export { Section } from './Section';
+export { SegmentedControl } from './SegmentedControl';
+export { Sheet } from './Sheet';
+export { Column, Row } from './Stack';
+export { StatusBadge } from './StatusBadge';
+export { Text } from './Text';
+export { Tile, TileGrid, type TileSymbol } from './Tile';
+export { Touchable } from './Touchable';

@@ -1,0 +1,14 @@
+import { t } from 'i18next';
+import { type Favourite, favourites } from '../stores/favourites';
+import { showErrorToast, showToast } from '../toasts';
+
+export async function removeFavouriteWithUndo(favourite: Favourite): Promise<void> {
+  const action = {
+    label: t('common.undo'),
+    onPress: () => favourites.save(favourite).catch(showErrorToast),
+  };
+  const text = t('favourites.removed', { name: favourite.snapshot.name });
+  await favourites
+    .remove(favourite.contactId)
+    .then(() => showToast(text, { action }), showErrorToast);
+}

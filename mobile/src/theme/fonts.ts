@@ -1,0 +1,14 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { loadAsync } from 'expo-font';
+
+export const fontFamilies = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+};
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+}
