@@ -75,6 +75,8 @@ async function advanceBatch(
  */
 export function runAnchoringStep(database: Database, ledger: Ledger): Promise<StepResult> {
   return database.transaction().execute(async (transaction) => {
+    // Releases the lock if this instance's host dies without closing the connection.
+    await sql`set local idle_in_transaction_session_timeout = '60s'`.execute(transaction);
     const lockAttempt = sql<boolean>`pg_try_advisory_xact_lock(hashtext('anchor-certificates'))`;
     const { hasLock } = await transaction
       .selectNoFrom(lockAttempt.as('hasLock'))
