@@ -5,7 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { App } from '../context';
 import type { Settings } from '../settings';
 import { getDefaultRateLimit } from './rate-limits';
