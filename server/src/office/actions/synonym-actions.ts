@@ -7,7 +7,7 @@ import {
 import { readSynonymGroups, replaceSynonymGroups } from '../../search/synonym-store';
 import type { CommandContext } from '../command-context';
 import { CommandError } from '../command-error';
-import { parseJson, readTextFile } from '../files/text-file';
+import { decodeText, parseJson, readBytes } from '../files/text-file';
 import { withOutput } from '../output';
 import { withSession } from '../session';
 import { printLines } from '../terminal';
@@ -48,7 +48,7 @@ export async function replaceSynonyms(
   kind: SynonymKind,
   file: string,
 ): Promise<void> {
-  const groups = parseGroups(await readTextFile(resolve(context.workingDirectory, file)));
+  const groups = parseGroups(decodeText(await readBytes(resolve(context.workingDirectory, file))));
   await withSession(context, ({ database }) => replaceSynonymGroups(database, kind, groups));
   printLines(context.stdout, [`Replaced the synonyms of ${kind}. Groups: ${groups.length}.`]);
 }

@@ -1,38 +1,37 @@
 import Papa from 'papaparse';
 import type { GridRow } from './grid';
 
-const CHUNK_LENGTH = 1024 * 1024;
+// Far above any valid record, so only a quote that is never closed makes a row this long.
+const MAX_ROW_LENGTH = 1024 * 1024;
 const QUOTE_ERROR = 'Has an unbalanced double quote. Inside a quoted value, write it twice ("")';
 
-interface PausedChunk {
-  result: Papa.ParseResult<string[]>;
-  parser: Papa.Parser;
+function parseText(text: string, delimiter: string): (GridRow & { endIndex: number })[] {
+  const rows: ReturnType<typeof parseText> = [];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors, meta }) {
+      const syntaxError = errors.length > 0 ? QUOTE_ERROR : undefined;
+      rows.push({ cells, syntaxError, endIndex: meta.cursor });
+    },
+  });
+  return rows;
 }
 
 /** Parses one chunk at a time, so that the rows of a large file are never all in memory. */
-export function* parseCsvRows(
-  text: string,
-  delimiter: string,
-  chunkLength = CHUNK_LENGTH,
-): Generator<GridRow> {
-  const pausedChunks: PausedChunk[] = [];
-  const options = {
-    delimiter,
-    newline: '\n' as const,
-    chunkSize: chunkLength,
-    chunk(result: PausedChunk['result'], parser: Papa.Parser): void {
-      parser.pause();
-      pausedChunks.push({ result, parser });
-    },
-  };
-  Papa.parse(text, options);
-
-  // Parsing a string is synchronous: `resume` has delivered the next chunk when it returns.
-  for (let chunk = pausedChunks.pop(); chunk; chunk = pausedChunks.pop()) {
-    const malformedIndexes = new Set(chunk.result.errors.map(({ row }) => row));
-    for (const [index, cells] of chunk.result.data.entries()) {
-      yield { cells, syntaxError: malformedIndexes.has(index) ? QUOTE_ERROR : undefined };
+export function* parseCsvRows(chunks: Iterable<string>, delimiter: string): Generator<GridRow> {
+  let unparsedText = '';
+  for (const chunk of chunks) {
+    // Papa Parse drops a leading byte order mark, which would shift endIndex by one.
+    const text = (unparsedText + chunk).replace(/^\uFEFF+/, '');
+    // The last row may continue in the next chunk.
+    const completeRows = parseText(text, delimiter).slice(0, -1);
+    yield* completeRows;
+    unparsedText = text.slice(completeRows.at(-1)?.endIndex);
+    if (unparsedText.length > MAX_ROW_LENGTH) {
+      yield { cells: [unparsedText], syntaxError: QUOTE_ERROR };
+      return;
     }
-    chunk.parser.resume();
   }
+  yield* parseText(unparsedText, delimiter);
 }

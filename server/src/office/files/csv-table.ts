@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { CommandError } from '../command-error';
 import { parseCsvRows } from './csv-rows';
 import { createGridTable } from './grid';
 import {
@@ -9,10 +10,11 @@ import {
   HEADER_SEARCH_ROW_COUNT,
 } from './header';
 import type { ColumnTitles, Table } from './table';
+import { decodeChunks } from './text-file';
 
 // A space after the separator counts as part of it, or a quoted value after it is not recognised.
 const DELIMITERS = [', ', '; ', '\t ', ',', ';', '\t', '|'];
-const PREVIEW_LENGTH = 256 * 1024;
+const PREVIEW_SIZE = 256 * 1024;
 
 interface Dialect {
   delimiter: string;
@@ -22,10 +24,10 @@ interface Dialect {
 }
 
 /** The delimiter is the one that reveals the header: list cells make counting `;` unreliable. */
-function findDialect(text: string, columns: ColumnTitles): Dialect | undefined {
+function findDialect(preview: string, columns: ColumnTitles): Dialect | undefined {
   const resolveField = createFieldResolver(columns);
   const dialects = DELIMITERS.flatMap((delimiter) => {
-    const { data: rows } = Papa.parse<string[]>(text.slice(0, PREVIEW_LENGTH), {
+    const { data: rows } = Papa.parse<string[]>(preview, {
       delimiter,
       newline: '\n',
       preview: 2 * HEADER_SEARCH_ROW_COUNT,
@@ -42,9 +44,13 @@ function findDialect(text: string, columns: ColumnTitles): Dialect | undefined {
   )[0];
 }
 
-export function parseCsvTable(text: string, columns: ColumnTitles): Table {
-  const dialect = findDialect(text, columns);
+export function parseCsvTable(bytes: Buffer, columns: ColumnTitles): Table {
+  const [preview = ''] = decodeChunks(bytes, PREVIEW_SIZE);
+  if (preview.trim() === '') throw new CommandError('The file is empty.');
+  const dialect = findDialect(preview, columns);
   if (!dialect) throw createMissingHeaderError(columns);
-  const lineCount = text.match(/\n/g)?.length ?? 1;
-  return createGridTable(parseCsvRows(text, dialect.delimiter), dialect.header, lineCount);
+
+  const linesPerByte = preview.split('\n').length / Math.min(bytes.length, PREVIEW_SIZE);
+  const gridRows = parseCsvRows(decodeChunks(bytes), dialect.delimiter);
+  return createGridTable(gridRows, dialect.header, Math.ceil(linesPerByte * bytes.length));
 }

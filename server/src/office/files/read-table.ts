@@ -1,12 +1,10 @@
-import { CommandError } from '../command-error';
 import { parseCsvTable } from './csv-table';
 import { type JsonObject, parseJsonTable } from './json-table';
 import type { ColumnTitles, Table } from './table';
-import { readBytes, readTextFile } from './text-file';
+import { decodeText, readBytes } from './text-file';
 
 const WORKBOOK_EXTENSION = /\.(xls[xmb]?|ods|numbers)$/i;
 const JSON_EXTENSION = /\.json$/i;
-const JSON_START = /^\s*\[\s*[{\]]/;
 // A workbook is compressed, and is read into memory whole.
 const MAX_WORKBOOK_MEGABYTES = 20;
 
@@ -24,9 +22,8 @@ export async function readTable(
     const { parseXlsxTable } = await import('./xlsx-table');
     return parseXlsxTable(await readBytes(path, MAX_WORKBOOK_MEGABYTES), columns, sheetName);
   }
-  const text = await readTextFile(path);
-  if (!/\S/.test(text)) throw new CommandError('The file is empty.');
-  return JSON_EXTENSION.test(path) || JSON_START.test(text)
-    ? parseJsonTable(text, columns, flattenJsonRecord)
-    : parseCsvTable(text, columns);
+  const bytes = await readBytes(path);
+  return JSON_EXTENSION.test(path)
+    ? parseJsonTable(decodeText(bytes), columns, flattenJsonRecord)
+    : parseCsvTable(bytes, columns);
 }

@@ -31,3 +31,8 @@ export interface Table {
 export function isBlankCell(cell: Cell): boolean {
   return cell === undefined || cell === null || (typeof cell === 'string' && cell.trim() === '');
 }
+
+/** A CSV cell is a slice that keeps its whole chunk in memory. Copy it to keep it for long. */
+export function copyCellText(text: string): string {
+  return Buffer.from(text).toString();
+}

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { z } from 'zod';
 import { quoteValue } from '../cells/cell-error';
-import type { Table, TableRow } from '../files/table';
+import { copyCellText, type Table, type TableRow } from '../files/table';
 import { COLUMNS_BY_KIND } from '../layouts/columns';
 import type { FileLayout, ImportContext, ImportHooks, KeyedRecord } from '../layouts/file-layout';
 import { describeIssue } from '../validation';
@@ -111,7 +111,7 @@ export class BatchReader {
     const { errors } = this.context;
     const firstRowNumber = this.rowNumbersById.get(id);
     if (firstRowNumber === undefined || id === '') {
-      this.rowNumbersById.set(id, rowNumber);
+      this.rowNumbersById.set(copyCellText(id), rowNumber);
       return true;
     }
     const message = `Duplicate id ${quoteValue(id)}, first in ${errors.nameRow(firstRowNumber)}`;

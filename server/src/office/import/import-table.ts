@@ -78,7 +78,11 @@ async function writeBatches(transaction: DatabaseTransaction, run: ImportRun): P
   while (!batch.isLast) {
     // PostgreSQL writes this batch while the next is parsed.
     const pendingWrite = errors.size === 0 && writeBatch(transaction, run, batch);
-    [batch] = await Promise.all([reader.readBatch(), pendingWrite]);
+    const pendingRead = reader.readBatch();
+    // A failed read must not start the rollback while the write still issues statements.
+    await Promise.allSettled([pendingWrite, pendingRead]);
+    await pendingWrite;
+    batch = await pendingRead;
   }
   // A single batch is written despite errors, so that the store's errors are listed with them.
   if (!isSingleBatch) assertNoErrors(errors);

@@ -1,4 +1,5 @@
 import type { BusinessRecord } from '@chamberline/contract/office/businesses';
+import { copyCellText } from '../files/table';
 import type { ImportContext } from './file-layout';
 
 // Countries whose postcodes have five digits and can start with a zero, with their calling codes.
@@ -37,11 +38,11 @@ export function createPostcodeCheck({ profile, warnings }: ImportContext): Postc
       if (!/^[1-9]\d{3}$/.test(postcode)) return;
       fourDigitCount += 1;
       if (!phone || !INTERNATIONAL_PHONE.test(phone)) {
-        undecidedRows.push({ rowNumber, postcode, town });
+        undecidedRows.push({ rowNumber, postcode, town: copyCellText(town) });
       } else if (FIVE_DIGIT_COUNTRY_PHONE.test(phone)) {
         addWarning(postcode, rowNumber);
-      } else {
-        fourDigitTowns.add(town);
+      } else if (!fourDigitTowns.has(town)) {
+        fourDigitTowns.add(copyCellText(town));
       }
     },
     checkFile() {
