@@ -1,5 +1,5 @@
 import { startPushGateway } from '@chamberline/test/server/push-gateway';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createGorushSender } from './gorush-sender';
 
 const PUSH = {
@@ -43,6 +43,15 @@ test('an Android push has no topic', async () => {
 test('the URL may include the push path', async () => {
   const { sendPush } = await startSender({ path: '/api/push' });
   expect(await sendPush(PUSH)).toBe('delivered');
+});
+
+test('credentials in the URL are sent as Basic authentication', async () => {
+  const { gateway } = await startSender();
+  const fetchSpy = vi.spyOn(globalThis, 'fetch');
+  onTestFinished(() => fetchSpy.mockRestore());
+  const PUSH_GATEWAY_URL = gateway.url.replace('//', '//push:p%40ss@');
+  await createGorushSender({ PUSH_GATEWAY_URL, PUSH_IOS_BUNDLE_ID: 'example.app' }).sendPush(PUSH);
+  expect(fetchSpy.mock.lastCall[1].headers.get('authorization')).toBe(`Basic ${btoa('push:p@ss')}`);
 });
 
 test.each([

@@ -1,11 +1,7 @@
 import { z } from 'zod';
 import { DELIVERY_TIMEOUT_MS } from '../jobs/job-queue';
+import type { Settings } from '../settings';
 import type { Push, PushSender } from './push-sender';
-
-interface GatewaySettings {
-  PUSH_GATEWAY_URL?: string;
-  PUSH_IOS_BUNDLE_ID?: string;
-}
 
 const DEFAULT_PUSH_PATH = '/api/push';
 const PLATFORM_CODES = { ios: 1, android: 2 };
@@ -52,17 +48,18 @@ function parseOutcome(replyBody: unknown, push: Push): 'delivered' | 'invalid_to
   if (counts === 0) throw new Error(`The push gateway has platform ${push.platform} disabled`);
   const failure = logs.find(({ type }) => type === 'failed-push');
   if (!failure) return 'delivered';
+  if (INVALID_TOKEN_ERROR.test(failure.error)) return 'invalid_token';
 
   // The error is logged, and a network error quotes the APNs URL, which ends in the token.
   const reason = failure.error.replaceAll(push.token, '[token]');
-  if (INVALID_TOKEN_ERROR.test(failure.error)) return 'invalid_token';
   throw new Error(`Push delivery failed: ${reason}`);
 }
 
 export function createGorushSender(
-  { PUSH_GATEWAY_URL, PUSH_IOS_BUNDLE_ID }: GatewaySettings,
+  settings: Pick<Settings, 'PUSH_GATEWAY_URL' | 'PUSH_IOS_BUNDLE_ID'>,
   timeoutMs = DELIVERY_TIMEOUT_MS,
 ): PushSender | null {
+  const { PUSH_GATEWAY_URL, PUSH_IOS_BUNDLE_ID } = settings;
   if (!PUSH_GATEWAY_URL) return null;
   const { url, headers } = parseGatewayUrl(PUSH_GATEWAY_URL);
   return {
