@@ -78,8 +78,12 @@ export function createSignInClient(serverUrl: string, mailLog: MailLog, fetchUrl
     authorize,
     exchangeCode,
     signIn,
-    refreshTokens: (refreshToken: string) =>
-      postForm('/oauth/token', { grant_type: 'refresh_token', refresh_token: refreshToken }),
+    refreshTokens: (refreshToken: string, fields?: Record<string, string>) =>
+      postForm('/oauth/token', {
+        grant_type: 'refresh_token',
+        refresh_token: refreshToken,
+        ...fields,
+      }),
     revokeToken: (token: string) => postForm('/oauth/revoke', { token }),
   };
 }

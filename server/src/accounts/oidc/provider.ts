@@ -54,7 +54,7 @@ const PROTOCOL_CONFIGURATION: Configuration = {
     resourceIndicators: { enabled: false },
     rpInitiatedLogout: { enabled: false },
   },
-  // By default a refresh token needs prompt=consent, and tokens end with the browser's session.
+  // Whatever the request's prompt and scope, tokens must outlive the browser's session.
   issueRefreshToken: () => true,
   expiresWithSession: () => false,
   rotateRefreshToken: true,
@@ -94,6 +94,16 @@ function applyPublicUrl(provider: Provider, settings: ServerContext['settings'])
   });
 }
 
+/** Without prompt=consent the provider drops offline_access, and refuses a refresh that names it. */
+function applyDefaultPrompt(provider: Provider): void {
+  provider.use((koaContext, next) => {
+    if (koaContext.path === OIDC_ROUTES.authorization) {
+      koaContext.query = { prompt: 'consent', ...koaContext.query };
+    }
+    return next();
+  });
+}
+
 export async function createOidcProvider(context: ServerContext): Promise<Provider> {
   const { database, settings, logger } = context;
   const { WEB_APP_URL } = settings;
@@ -114,6 +124,7 @@ export async function createOidcProvider(context: ServerContext): Promise<Provid
     },
   });
   applyPublicUrl(provider, settings);
+  applyDefaultPrompt(provider);
 
   // As a registered URI of a native client, a loopback WEB_APP_URL would match on every port, and
   // one on 127.0.0.2 would be rejected.

@@ -1,3 +1,4 @@
+import { OIDC_SCOPES } from '@chamberline/contract/accounts';
 import { addMember, addSignedInMember } from '@chamberline/test/server/members';
 import { createTestSignInClient, type SignInClient } from '@chamberline/test/server/sign-in';
 import { startTestServer, type TestServer } from '@chamberline/test/server/test-server';
@@ -99,6 +100,12 @@ describe('refresh', () => {
     const own = await refreshTokens(refreshToken);
     await refreshTokens(own.refreshToken);
     expect(await refreshTokens(stolen.refreshToken)).toMatchObject(REFUSAL);
+  });
+
+  test('a refresh may repeat the scope of the sign-in', async () => {
+    const { refreshToken } = await addSignedInMember(server);
+    const response = await client.refreshTokens(refreshToken, { scope: OIDC_SCOPES.join(' ') });
+    expect(response.status).toBe(200);
   });
 
   test('a refresh token is not an access token', async () => {

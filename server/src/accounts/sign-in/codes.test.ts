@@ -118,8 +118,9 @@ describe('the code', () => {
   });
 
   test('is replaced by a new one', async () => {
-    const { member, client, emailPage, submitCode } = await startSignIn();
+    const { member, client, emailPage, code, submitCode } = await startSignIn();
     const replacement = await client.requestCode(emailPage, member.email);
+    expect(isSignedIn(await submitCode(code))).toBe(false);
     expect(isSignedIn(await submitCode(replacement.code))).toBe(true);
   });
 
