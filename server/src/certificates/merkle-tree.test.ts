@@ -19,7 +19,7 @@ test('every hash gets a path that verifies as a standard proof', async () => {
         );
       expect(validProofs.map((proof) => proof.sha256)).toEqual(hashes);
     }),
-    { numRuns: 15, examples: [[1], [32], [33]] },
+    { numRuns: 15, examples: [[1], [16], [17]] },
   );
 });
 

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Hex } from './ledger';
 
-const SUBTREE_SIZE = 32;
+const SUBTREE_SIZE = 16;
 
 interface MerkleProof {
   sha256: string;
