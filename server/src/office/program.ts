@@ -3,6 +3,7 @@ import { isDatabaseUnavailable } from '../database/errors';
 import type { CommandContext } from './command-context';
 import { addNoticeCommands } from './commands/notice-commands';
 import { addRecordCommands } from './commands/record-commands';
+import { addRecordSheetCommand } from './commands/record-sheet-command';
 import { addSynonymCommands } from './commands/synonym-commands';
 import { addThreadCommands } from './commands/thread-commands';
 import { printLines } from './terminal';
@@ -36,6 +37,7 @@ function createProgram(context: CommandContext): Command {
   addRecordCommands(program, context);
   addThreadCommands(program, context);
   addNoticeCommands(program, context);
+  addRecordSheetCommand(program, context);
   addSynonymCommands(program, context);
   return program;
 }

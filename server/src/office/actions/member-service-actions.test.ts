@@ -38,7 +38,7 @@ async function addRepresentative() {
     return sendRequest('POST', '/notices', notice);
   }
 
-  return { firmId, email, sendRequest, startThread, fileNotice };
+  return { firmId, email, headers, sendRequest, startThread, fileNotice };
 }
 
 describe('threads', async () => {
@@ -185,4 +185,17 @@ it('keeps notices and messages when their member and firm are pruned', async () 
   const { stdout: noticeText } = await office.runCommand(['notices', 'read', notice.id]);
   expect(threadText).toMatch(/Kim Berger \(removed\).*How much\?/s);
   expect(noticeText).toContain(`Alder (id ${member.firmId})`);
+});
+
+it('prints what a record sheet stated when it was issued', async () => {
+  const { firmId, headers } = await addRepresentative();
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/record-sheets',
+    headers,
+    payload: { firmId },
+  });
+  const [reference] = response.headers['content-disposition'].match(/[A-Z]+-\d[\w-]+/);
+  await server.putRecords('businesses', [{ id: firmId, name: 'Renamed', town: 'Linz' }]);
+  expect((await office.runCommand(['record-sheet', reference])).stdout).toMatch(/Firm: +Alder/);
 });

@@ -5,6 +5,13 @@ import type { GridRow } from './grid';
 const MAX_ROW_LENGTH = 1024 * 1024;
 const QUOTE_ERROR = 'Has an unbalanced double quote. Inside a quoted value, write it twice ("")';
 
+/** Papa Parse recognises a quoted value only directly after the delimiter. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(' "')) return text;
+  const quotedValue = new RegExp(`(^|[${delimiter}\n]) *("[^"]*(?:""[^"]*)*"?)`, 'g');
+  return text.replace(quotedValue, '$1$2');
+}
+
 function parseText(text: string, delimiter: string): (GridRow & { endIndex: number })[] {
   const rows: ReturnType<typeof parseText> = [];
   Papa.parse<string[]>(text, {
@@ -23,7 +30,8 @@ export function* parseCsvRows(chunks: Iterable<string>, delimiter: string): Gene
   let unparsedText = '';
   for (const chunk of chunks) {
     // Papa Parse drops a leading byte order mark, which would shift endIndex by one.
-    const text = (unparsedText + chunk).replace(/^\uFEFF+/, '');
+    const joinedText = (unparsedText + chunk).replace(/^\uFEFF+/, '');
+    const text = removeSpacesBeforeQuotes(joinedText, delimiter);
     // The last row may continue in the next chunk.
     const completeRows = parseText(text, delimiter).slice(0, -1);
     yield* completeRows;

@@ -67,6 +67,21 @@ describe('parseCsvTable', () => {
     expect(parseRows('id,name,town\n1,Huber, Maier,Linz')[0].syntaxError).toContain('Has 4 cells');
   });
 
+  it('marks a row that is wider than the others although its last cell is empty', () => {
+    const rows = parseRows('id,name,town,phone\n1,Huber, Maier,Linz,\n2,Alder,Graz,');
+    expect(rows.map(({ syntaxError }) => Boolean(syntaxError))).toEqual([true, false]);
+  });
+
+  it('accepts a surplus separator at the end of every row', () => {
+    const rows = parseRows('id,name\n1,Huber,\n2,Alder,');
+    expect(rows.map(({ syntaxError }) => syntaxError)).toEqual([undefined, undefined]);
+  });
+
+  it('reads quoted values with and without a space before them', () => {
+    const [{ cells }] = parseRows('id, name, town\n1,"A, ""B"" C", "Linz, Urfahr"');
+    expect(cells).toEqual({ id: '1', name: 'A, "B" C', town: 'Linz, Urfahr' });
+  });
+
   it('marks the row in which a quote is left open', () => {
     expect(parseRows('id,name\n1,A\n2,"B\n3,C').at(-1)).toMatchObject({
       rowNumber: 3,

@@ -1,47 +1,52 @@
-import Papa from 'papaparse';
 import { CommandError } from '../command-error';
 import { parseCsvRows } from './csv-rows';
-import { createGridTable } from './grid';
-import {
-  createFieldResolver,
-  createMissingHeaderError,
-  findHeader,
-  type Header,
-  HEADER_SEARCH_ROW_COUNT,
-} from './header';
-import type { ColumnTitles, Table } from './table';
+import { createGridTable, type GridRow } from './grid';
+import { createFieldResolver, createMissingHeaderError, findHeader, type Header } from './header';
+import { type Cell, type ColumnTitles, isBlankCell, type Table } from './table';
 import { decodeChunks } from './text-file';
 
-// A space after the separator counts as part of it, or a quoted value after it is not recognised.
-const DELIMITERS = [', ', '; ', '\t ', ',', ';', '\t', '|'];
-const PREVIEW_SIZE = 256 * 1024;
+const DELIMITERS = [',', ';', '\t', '|'];
+const PREVIEW_SIZE = 64 * 1024;
+const WIDTH_SAMPLE_ROW_COUNT = 10;
 
 interface Dialect {
   delimiter: string;
   header: Header;
-  /** How many preview rows have as many cells as the header. */
-  regularRowCount: number;
+  previewRows: Cell[][];
 }
 
 /** The delimiter is the one that reveals the header: list cells make counting `;` unreliable. */
 function findDialect(preview: string, columns: ColumnTitles): Dialect | undefined {
   const resolveField = createFieldResolver(columns);
   const dialects = DELIMITERS.flatMap((delimiter) => {
-    const { data: rows } = Papa.parse<string[]>(preview, {
-      delimiter,
-      newline: '\n',
-      preview: 2 * HEADER_SEARCH_ROW_COUNT,
-    });
-    const header = findHeader(rows, resolveField);
-    if (!header) return [];
-    const regularRowCount = rows.filter((cells) => cells.length === header.titles.length).length;
-    return [{ delimiter, header, regularRowCount }];
+    const previewRows = Array.from(parseCsvRows([preview], delimiter), ({ cells }) => cells);
+    const header = findHeader(previewRows, resolveField);
+    return header ? [{ delimiter, header, previewRows }] : [];
   });
-  return dialects.sort(
-    (left, right) =>
-      right.header.fieldCount - left.header.fieldCount ||
-      right.regularRowCount - left.regularRowCount,
-  )[0];
+  return dialects.sort((left, right) => right.header.fieldCount - left.header.fieldCount)[0];
+}
+
+/** Exceeds the header's width only when every data row ends in surplus separators. */
+function getRegularWidth({ header, previewRows }: Dialect): number {
+  const widths = previewRows
+    .slice(header.rowNumber, header.rowNumber + WIDTH_SAMPLE_ROW_COUNT)
+    .filter((cells) => !cells.every(isBlankCell))
+    .map((cells) => cells.length);
+  return Math.max(header.titles.length, widths.length > 0 ? Math.min(...widths) : 0);
+}
+
+/** An unquoted separator in a value moves the later cells into the wrong columns. */
+function* markWideRows(gridRows: Iterable<GridRow>, dialect: Dialect): Generator<GridRow> {
+  const headerWidth = dialect.header.titles.length;
+  const regularWidth = getRegularWidth(dialect);
+  for (const row of gridRows) {
+    if (row.cells.length > regularWidth || !row.cells.slice(headerWidth).every(isBlankCell)) {
+      row.syntaxError ??=
+        `Has ${row.cells.length} cells, but the header has ${headerWidth}. ` +
+        'Put a value that contains the separator in double quotes';
+    }
+    yield row;
+  }
 }
 
 export function parseCsvTable(bytes: Buffer, columns: ColumnTitles): Table {
@@ -50,7 +55,7 @@ export function parseCsvTable(bytes: Buffer, columns: ColumnTitles): Table {
   const dialect = findDialect(preview, columns);
   if (!dialect) throw createMissingHeaderError(columns);
 
-  const linesPerByte = preview.split('\n').length / Math.min(bytes.length, PREVIEW_SIZE);
-  const gridRows = parseCsvRows(decodeChunks(bytes), dialect.delimiter);
-  return createGridTable(gridRows, dialect.header, Math.ceil(linesPerByte * bytes.length));
+  const gridRows = markWideRows(parseCsvRows(decodeChunks(bytes), dialect.delimiter), dialect);
+  const estimatedRowCount = dialect.previewRows.length * Math.max(1, bytes.length / PREVIEW_SIZE);
+  return createGridTable(gridRows, dialect.header, Math.ceil(estimatedRowCount));
 }

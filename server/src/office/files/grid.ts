@@ -20,14 +20,6 @@ function isRepeatedHeader(cells: Cell[], { titles }: Header): boolean {
   return titles.every((title, index) => title === String(cells[index] ?? '').trim());
 }
 
-function findSurplusCellError(cells: Cell[], { titles }: Header): string | undefined {
-  if (cells.length <= titles.length || cells.slice(titles.length).every(isBlankCell)) return;
-  return (
-    `Has ${cells.length} cells, but the header has ${titles.length}. ` +
-    'Put a value that contains the separator in double quotes'
-  );
-}
-
 function* mapDataRows(gridRows: Iterable<GridRow>, header: Header): Generator<TableRow> {
   let rowNumber = 0;
   for (const { cells, syntaxError } of gridRows) {
@@ -39,11 +31,7 @@ function* mapDataRows(gridRows: Iterable<GridRow>, header: Header): Generator<Ta
     header.fields.forEach((field, index) => {
       if (field) cellsByField[field] = decodeCell(cells[index] ?? '');
     });
-    yield {
-      rowNumber,
-      cells: cellsByField,
-      syntaxError: syntaxError ?? findSurplusCellError(cells, header),
-    };
+    yield { rowNumber, cells: cellsByField, syntaxError };
   }
 }
 

@@ -2,7 +2,7 @@ import { foldSpellings, foldText } from '../../search/fold-text';
 import { CommandError } from '../command-error';
 import { type Cell, type ColumnTitles, isBlankCell } from './table';
 
-export const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_ROW_COUNT = 50;
 const MIN_HEADER_FIELD_COUNT = 2;
 
 export interface Header {
@@ -30,7 +30,7 @@ export function createFieldResolver(columns: ColumnTitles): FieldResolver {
   return (title) => fieldsByTitle.get(removePunctuation(foldText(title)));
 }
 
-export function parseHeader(cells: Cell[], rowNumber: number, resolveField: FieldResolver): Header {
+function parseHeader(cells: Cell[], rowNumber: number, resolveField: FieldResolver): Header {
   const titles = cells.map((cell) => (isBlankCell(cell) ? '' : String(cell).trim()));
   const fields = titles.map(resolveField);
   return { rowNumber, titles, fields, fieldCount: new Set(fields.filter(Boolean)).size };
