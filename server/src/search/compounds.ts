@@ -1,4 +1,4 @@
-import { createWord, type Word } from './words';
+import { getWord, type Word } from './words';
 
 /** Tells whether a folded spelling is a word. */
 export type SpellingPredicate = (spelling: string) => boolean;
@@ -50,6 +50,6 @@ export function splitCompound(word: Word, isKnown: SpellingPredicate): Word[] {
   }
   if (!best) return [word];
   return [best.head, best.tail].flatMap((part) =>
-    isKnown(part) ? createWord(part) : splitCompound(createWord(part), isKnown),
+    isKnown(part) ? getWord(part) : splitCompound(getWord(part), isKnown),
   );
 }

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { appendValue } from './multimap';
-import { LANGUAGES } from './stems';
+import type { Language } from './stems';
 import type { Word } from './words';
 
 export interface LexiconEntry<Posting> {
@@ -11,40 +11,33 @@ export interface LexiconEntry<Posting> {
 // Fewer letters are not the first part of a compound: "Teller" is not part of "Hotellerie".
 const MIN_INFIX_OFFSET = 3;
 
-/** An inverted index whose words are found by spelling, stem, prefix, infix or edit distance. */
+function mergeLists<Item>(lists: Iterable<Item[] | undefined>): Item[] {
+  const items = new Set<Item>();
+  for (const list of lists) list?.forEach((item) => items.add(item));
+  return [...items];
+}
+
+/** An inverted index whose words are found by spelling, prefix or edit distance. */
 export class Lexicon<Posting> {
-  readonly entries: LexiconEntry<Posting>[] = [];
-  private readonly entryByText = new Map<string, LexiconEntry<Posting>>();
-  private readonly entriesByStem = new Map<string, LexiconEntry<Posting>[]>();
-  private readonly entriesBySpelling = new SearchableMap<LexiconEntry<Posting>[]>();
+  readonly entryByText = new Map<string, LexiconEntry<Posting>>();
+  protected readonly entriesBySpelling = new SearchableMap<LexiconEntry<Posting>[]>();
 
   addWord(word: Word): LexiconEntry<Posting> {
-    const existingEntry = this.entryByText.get(word.text);
-    if (existingEntry) return existingEntry;
-    const entry = { word, postings: [] };
-    this.entries.push(entry);
-    this.entryByText.set(word.text, entry);
-    for (const spelling of word.spellings) appendValue(this.entriesBySpelling, spelling, entry);
-    for (const stemKey of getStemKeys(word)) appendValue(this.entriesByStem, stemKey, entry);
-    return entry;
+    return this.entryByText.get(word.text) ?? this.addEntry({ word, postings: [] });
   }
 
-  findBySpelling(spelling: string): LexiconEntry<Posting>[] {
-    return this.entriesBySpelling.get(spelling) ?? [];
-  }
-
-  /** Returns `word` in any spelling or inflection. */
-  findForms(word: Word): LexiconEntry<Posting>[] {
-    return mergeLists([
-      ...word.spellings.map((spelling) => this.findBySpelling(spelling)),
-      ...getStemKeys(word).map((stemKey) => this.entriesByStem.get(stemKey) ?? []),
-    ]);
+  hasSpelling(spelling: string): boolean {
+    return this.entriesBySpelling.has(spelling);
   }
 
   hasPrefix({ spellings }: Word): boolean {
     return spellings.some(
       (spelling) => !this.entriesBySpelling.atPrefix(spelling).values().next().done,
     );
+  }
+
+  findBySpellings(spellings: string[]): LexiconEntry<Posting>[] {
+    return mergeLists(spellings.map((spelling) => this.entriesBySpelling.get(spelling)));
   }
 
   /** Returns `word` itself too. */
@@ -54,26 +47,57 @@ export class Lexicon<Posting> {
     );
   }
 
-  findByInfix({ key }: Word): LexiconEntry<Posting>[] {
-    return this.entries.filter(
-      ({ word }) =>
-        word.key.length > key.length &&
-        word.spellings.some((spelling) => spelling.includes(key, MIN_INFIX_OFFSET)),
-    );
-  }
-
   findByDistance({ spellings }: Word, maxDistance: number): LexiconEntry<Posting>[] {
     const results = spellings.flatMap((spelling) => [
       ...this.entriesBySpelling.fuzzyGet(spelling, maxDistance).values(),
     ]);
     return mergeLists(results.map(([entries]) => entries));
   }
+
+  protected addEntry(entry: LexiconEntry<Posting>): LexiconEntry<Posting> {
+    const { text, spellings } = entry.word;
+    this.entryByText.set(text, entry);
+    for (const spelling of spellings) {
+      this.entriesBySpelling.update(spelling, (entries) => entries?.concat(entry) ?? [entry]);
+    }
+    return entry;
+  }
 }
 
-function getStemKeys({ stems }: Word): string[] {
-  return LANGUAGES.map((language) => `${language}:${stems[language]}`);
-}
+/** A lexicon of words that inflect and form compounds, as names do not. */
+export class InflectedLexicon<Posting> extends Lexicon<Posting> {
+  private readonly entriesByStem: Record<Language, Map<string, LexiconEntry<Posting>[]>> = {
+    en: new Map(),
+    de: new Map(),
+  };
+  /** Every spelling between spaces. One scan of this is far quicker than one for each spelling. */
+  private spellingText: string | undefined;
 
-function mergeLists<Item>(lists: Item[][]): Item[] {
-  return [...new Set(lists.flat())];
+  /** Returns `word` in any spelling or inflection. */
+  findForms({ spellings, stems }: Word): LexiconEntry<Posting>[] {
+    return mergeLists([
+      this.findBySpellings(spellings),
+      this.entriesByStem.en.get(stems.en),
+      this.entriesByStem.de.get(stems.de),
+    ]);
+  }
+
+  findByInfix({ key }: Word): LexiconEntry<Posting>[] {
+    this.spellingText ??= ` ${[...this.entriesBySpelling.keys()].join(' ')} `;
+    const text = this.spellingText;
+    const spellings: string[] = [];
+    for (let index = text.indexOf(key); index !== -1; index = text.indexOf(key, index + 1)) {
+      const start = text.lastIndexOf(' ', index) + 1;
+      const end = text.indexOf(' ', index);
+      if (index - start >= MIN_INFIX_OFFSET) spellings.push(text.slice(start, end));
+    }
+    return this.findBySpellings(spellings);
+  }
+
+  protected override addEntry(entry: LexiconEntry<Posting>): LexiconEntry<Posting> {
+    appendValue(this.entriesByStem.en, entry.word.stems.en, entry);
+    appendValue(this.entriesByStem.de, entry.word.stems.de, entry);
+    this.spellingText = undefined;
+    return super.addEntry(entry);
+  }
 }

@@ -1,4 +1,4 @@
-import { createWord, type Token, type Word } from './words';
+import { type Token, Word } from './words';
 
 /** The unit that matching counts: a word, or one part of a compound. */
 export interface Term {
@@ -40,7 +40,7 @@ function createJoinedReadings(tokens: Token[], terms: Term[], rules: AnalysisRul
       run.push(next);
       readings.push({
         kind: 'joined',
-        word: createWord(run.map(({ word }) => word.text).join('')),
+        word: new Word(run.map(({ word }) => word.text).join('')),
         terms: terms.filter(({ token }) => run.includes(token)),
         strength: 1,
       });

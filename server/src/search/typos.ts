@@ -74,9 +74,8 @@ export function findCorrections<Posting>(
 
   const swapKind: TypoKind = key.length >= MIN_LENGTH.slip ? 'slip' : 'doubtful';
   const nearest = [
-    ...word.spellings
-      .flatMap(listTranspositions)
-      .flatMap((spelling) => lexicon.findBySpelling(spelling))
+    ...lexicon
+      .findBySpellings(word.spellings.flatMap(listTranspositions))
       .map((entry) => ({ ...entry, kind: swapKind })),
     ...lexicon
       .findByDistance(word, 1)

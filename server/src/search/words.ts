@@ -2,14 +2,25 @@ import { foldSpellings } from './fold-text';
 import { memoiseByText } from './memoise';
 import { computeStems, type Language, LANGUAGES, type Stems } from './stems';
 
-export interface Word {
+export class Word {
   /** Lower case, with its accents. */
-  text: string;
-  /** Folded, with umlauts as digraphs: "mueller". */
-  key: string;
+  readonly text: string;
   /** Every folded spelling: "muller" and "mueller". */
-  spellings: string[];
-  stems: Stems;
+  readonly spellings: string[];
+  /** The spelling with umlauts as digraphs: "mueller". */
+  readonly key: string;
+  private cachedStems: Stems | undefined;
+
+  constructor(text: string) {
+    this.text = text.normalize('NFC').toLowerCase();
+    this.spellings = foldSpellings(text).map((spelling) => spelling.replaceAll(/[^a-z\d]/g, ''));
+    this.key = this.spellings.at(-1) ?? '';
+  }
+
+  get stems(): Stems {
+    this.cachedStems ??= computeStems(this.key);
+    return this.cachedStems;
+  }
 }
 
 export interface Token {
@@ -26,15 +37,11 @@ const SIMILARITY = { identical: 1, transliterated: 0.98, inflected: 0.92, umlaut
 const TOKEN =
   /(?<word>\p{L} ?[&+] ?\p{L}s?(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*)(?:['’](?<clitic>s|t|m|d|ll|re|ve)(?!\p{L}))?/giu;
 
-export const createWord = memoiseByText((text): Word => {
-  const spellings = foldSpellings(text).map((spelling) => spelling.replaceAll(/[^a-z\d]/g, ''));
-  const key = spellings.at(-1) ?? '';
-  return { text: text.normalize('NFC').toLowerCase(), key, spellings, stems: computeStems(key) };
-});
+export const getWord = memoiseByText((text) => new Word(text));
 
 export function tokeniseText(text: string): Token[] {
   const tokens = [...text.matchAll(TOKEN)].map(({ index, groups: { word = '', clitic } = {} }) => ({
-    word: createWord(clitic?.toLowerCase() === 't' ? 'not' : word),
+    word: getWord(clitic?.toLowerCase() === 't' ? 'not' : word),
     start: index,
     end: index + word.length,
     isAcronym: /^[A-Z]{2,3}$/.test(word) && (word === text || /\p{Ll}/u.test(text)),

@@ -1,6 +1,6 @@
 import type { Contact, ContactMatch } from '@chamberline/contract/contacts';
 import { isStopWord } from '../../search/filler-words';
-import { Lexicon } from '../../search/lexicon';
+import { InflectedLexicon, Lexicon } from '../../search/lexicon';
 import { appendValue } from '../../search/multimap';
 import { getWrittenPronunciation, type Pronunciation } from '../../search/phonetics';
 import type { Reading } from '../../search/readings';
@@ -27,7 +27,7 @@ export interface ContactIndex {
   thesaurus: Thesaurus;
   names: Lexicon<Posting>;
   /** The words of topics, keywords, departments and roles. */
-  subjects: Lexicon<Posting>;
+  subjects: InflectedLexicon<Posting>;
   namesByPhoneticCode: Map<string, { pronunciation: Pronunciation; postings: Posting[] }[]>;
   mentionsByConcept: Map<Concept, { value: FieldValue; mention: ConceptMention }[]>;
 }
@@ -59,7 +59,7 @@ function addSubject(index: ContactIndex, value: FieldValue): void {
 }
 
 function addPronunciations(index: ContactIndex): void {
-  for (const { word, postings } of index.names.entries) {
+  for (const { word, postings } of index.names.entryByText.values()) {
     const pronunciation = getWrittenPronunciation(word.text);
     const name = { pronunciation, postings };
     for (const code of pronunciation.codes) appendValue(index.namesByPhoneticCode, code, name);
@@ -70,7 +70,7 @@ export function buildContactIndex(contacts: Contact[], analyser: TextAnalyser): 
   const index: ContactIndex = {
     thesaurus: analyser.thesaurus,
     names: new Lexicon(),
-    subjects: new Lexicon(),
+    subjects: new InflectedLexicon(),
     namesByPhoneticCode: new Map(),
     mentionsByConcept: new Map(),
   };
@@ -79,10 +79,10 @@ export function buildContactIndex(contacts: Contact[], analyser: TextAnalyser): 
     for (const contact of contacts) {
       for (const text of new Set(readTexts(contact))) appendValue(contactsByText, text, contact);
     }
+    const analyseText = field === 'name' ? analyser.analyseName : analyser.analyseSubject;
+    const addValue = field === 'name' ? addName : addSubject;
     for (const [text, owners] of contactsByText) {
-      const value = { field, text, contacts: owners };
-      if (field === 'name') addName(index, { ...value, analysis: analyser.analyseName(text) });
-      else addSubject(index, { ...value, analysis: analyser.analyseSubject(text) });
+      addValue(index, { field, text, contacts: owners, analysis: analyseText(text) });
     }
   }
   addPronunciations(index);

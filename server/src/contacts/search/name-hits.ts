@@ -15,7 +15,7 @@ const OTHER_NAME_PART_FACTOR = 0.96;
 
 function findLiteralHits({ names }: ContactIndex, reading: Reading, allowsPrefix: boolean): Hit[] {
   const { word: typed } = reading;
-  const entries = allowsPrefix ? names.findByPrefix(typed) : names.findForms(typed);
+  const entries = allowsPrefix ? names.findByPrefix(typed) : names.findBySpellings(typed.spellings);
   return entries.flatMap(({ word, postings }) => {
     // Names do not inflect, so no stems are compared.
     const similarity = compareWords(typed, word, []);

@@ -37,11 +37,10 @@ function splitQueryToken(index: ContactIndex, token: Token): Word[] {
   const { en: englishSpellings, de: germanSpellings } = index.thesaurus.spellings;
   if (isFillerWord(token) || startsIndexedWord(index, word)) return [word];
 
-  const isGerman = (spelling: string): boolean => germanSpellings.has(spelling);
   const isKnown = (spelling: string): boolean =>
-    isGerman(spelling) || index.subjects.findBySpelling(spelling).length > 0;
+    germanSpellings.has(spelling) || index.subjects.hasSpelling(spelling);
   const parts = splitCompound(word, isKnown);
-  // "Trademark" splits because both halves are known. Only German may leave a half unknown.
+  // An English word such as "healthcare" splits only when all its parts are known.
   if (parts.every(({ key }) => isKnown(key))) return parts;
   return englishSpellings.has(word.key) ? [word] : parts;
 }

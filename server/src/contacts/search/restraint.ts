@@ -7,7 +7,7 @@ import { coversTerms } from './tiers';
 import type { ValueMatch } from './value-matches';
 import { STRENGTH, TYPO_STRENGTH } from './weights';
 
-const EVIDENCE_PER_UNKNOWN_SHARE = 1.2;
+const EVIDENCE_PER_UNKNOWN_SHARE = 1.4;
 
 function canFindContact({ strength }: Hit): boolean {
   return strength > STRENGTH.supporting;

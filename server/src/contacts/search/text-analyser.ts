@@ -4,7 +4,7 @@ import { isFillerTerm } from '../../search/filler-words';
 import { memoiseByText } from '../../search/memoise';
 import { type AnalysedText, analyseTokens, type Term } from '../../search/readings';
 import { type ConceptMention, Thesaurus } from '../../search/thesaurus/thesaurus';
-import { createWord, type Token, tokeniseText } from '../../search/words';
+import { getWord, type Token, tokeniseText } from '../../search/words';
 import { parseNameParts } from '../name-parts';
 import { isNameParticle } from '../name-words';
 
@@ -48,7 +48,7 @@ export function createTextAnalyser(ownGroups: SynonymGroups): TextAnalyser {
 
   // English words are left whole: "membership" has nothing to do with ships.
   const splitGermanWord = memoiseByText((text) => {
-    const word = createWord(text);
+    const word = getWord(text);
     if (englishSpellings.has(word.key)) return [word];
     return splitCompound(word, (spelling) => germanSpellings.has(spelling));
   });

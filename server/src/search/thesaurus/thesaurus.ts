@@ -1,7 +1,7 @@
 import type { SynonymGroups } from '@chamberline/contract/search';
 import { GERMAN_FILLER_WORDS } from '../filler-words';
 import { foldSpellings } from '../fold-text';
-import { Lexicon } from '../lexicon';
+import { InflectedLexicon } from '../lexicon';
 import type { Reading, Term } from '../readings';
 import { type Language, LANGUAGES } from '../stems';
 import { compareWords, tokeniseText, type Word } from '../words';
@@ -80,7 +80,7 @@ function isSuperseded(mention: ConceptMention, other: ConceptMention): boolean {
 
 /** The starter concepts and the chamber's own synonym groups. */
 export class Thesaurus {
-  readonly lexicon = new Lexicon<Phrase>();
+  readonly lexicon = new InflectedLexicon<Phrase>();
   readonly spellings: Record<Language, Set<string>> = {
     en: new Set(),
     de: new Set(GERMAN_FILLER_WORDS),
