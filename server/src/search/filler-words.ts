@@ -1,6 +1,6 @@
 import { stopwords as englishStopWords } from '@orama/stopwords/english';
 import { stopwords as germanStopWords } from '@orama/stopwords/german';
-import fillerWords from './filler-words.json';
+import fillerWords from './filler-words.json' with { type: 'json' };
 import { foldSpellings } from './fold-text';
 import type { Term } from './readings';
 import type { Token } from './words';

@@ -1,15 +1,15 @@
 import type { SynonymGroups } from '@chamberline/contract/search';
 import { type Language, LANGUAGES } from '../stems';
-import businessLaw from './business-law.json';
-import businessLifeCycle from './business-life-cycle.json';
-import chamberServices from './chamber-services.json';
-import education from './education.json';
-import employment from './employment.json';
-import environment from './environment.json';
-import foreignTrade from './foreign-trade.json';
-import sectors from './sectors.json';
-import taxAndFinance from './tax-and-finance.json';
-import technology from './technology.json';
+import businessLaw from './business-law.json' with { type: 'json' };
+import businessLifeCycle from './business-life-cycle.json' with { type: 'json' };
+import chamberServices from './chamber-services.json' with { type: 'json' };
+import education from './education.json' with { type: 'json' };
+import employment from './employment.json' with { type: 'json' };
+import environment from './environment.json' with { type: 'json' };
+import foreignTrade from './foreign-trade.json' with { type: 'json' };
+import sectors from './sectors.json' with { type: 'json' };
+import taxAndFinance from './tax-and-finance.json' with { type: 'json' };
+import technology from './technology.json' with { type: 'json' };
 
 /** `en` and `de` are comma-separated phrases that ask for the same advice. */
 interface ConceptData extends Record<Language, string> {

@@ -6,7 +6,7 @@ import type { Reading, Term } from '../readings';
 import { type Language, LANGUAGES } from '../stems';
 import { compareWords, tokeniseText, type Word } from '../words';
 import { type Concept, createConcepts } from './concepts';
-import interchangeableWords from './interchangeable-words.json';
+import interchangeableWords from './interchangeable-words.json' with { type: 'json' };
 
 interface Phrase {
   concept: Concept;
