@@ -4,6 +4,9 @@ const PASTEL_TONES: ToneName[] = ['accent', 'amber', 'blue', 'teal', 'violet', '
 
 /** A name maps to the same tone on every screen. */
 export function getToneForName(name: string): ToneName {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...name].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1009,
+    0,
+  );
   return PASTEL_TONES[checksum % PASTEL_TONES.length] ?? 'accent';
 }

@@ -1,30 +1,42 @@
-import { getMissingCriteria } from '@chamberline/contract/businesses';
-import { type ReactNode, useState } from 'react';
+import { type BusinessResultList, getMissingCriteria } from '@chamberline/contract/businesses';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SearchField } from '@/components/forms/SearchField';
-import { columnStyles } from '@/components/layout/column-styles';
-import { SidewaysRow } from '@/components/layout/SidewaysRow';
-import { SearchOffline } from '@/components/search/SearchStates';
+import { Callout } from '@/components/feedback/Callout';
+import { CardList } from '@/components/layout/CardList';
+import { ResultCount, SearchFallback, SearchOffline } from '@/components/search/SearchStates';
 import { Column } from '@/components/ui';
-import type { BusinessTextField } from '@/lib/api/businesses';
 import { useBusinessSearch } from '@/lib/hooks/use-businesses';
 import { useIsOnline } from '@/lib/hooks/use-is-online';
+import { useGrantedLocation } from '@/lib/hooks/use-location';
 import { useDebouncedSearchText } from '@/lib/hooks/use-search-text';
 import type { Selection } from '@/lib/hooks/use-selection';
-import { updateBusinessCriteria, useSearchInput } from '@/lib/stores/search-input';
+import { useSearchInput } from '@/lib/stores/search-input';
 import { space } from '@/theme';
-import { BusinessResults } from './BusinessResults';
+import { BusinessFields } from './BusinessFields';
+import { BusinessRow } from './BusinessRow';
 import { BusinessSearchStart } from './BusinessSearchStart';
 import { FilterBar } from './FilterBar';
-import { FIELD_ICONS, SuggestionPills } from './SuggestionPills';
+import { NoBusinesses } from './NoBusinesses';
 
-const TEXT_FIELDS: BusinessTextField[] = ['trade', 'place'];
-
-export function BusinessSearch({ selection }: { selection: Selection }): ReactNode {
+function ResultSummary({
+  results: { corrections, total },
+}: {
+  results: BusinessResultList;
+}): ReactNode {
   const { t } = useTranslation();
+  const text = [corrections.trade, corrections.place].filter(Boolean).join(', ');
+  return (
+    <>
+      {text !== '' && <Callout text={t('businesses.corrected', { text })} />}
+      {total > 0 && <ResultCount text={t('businesses.firmCount', { count: total })} />}
+    </>
+  );
+}
+
+/** The controls scroll with the results, because they would fill a small screen. */
+export function BusinessSearch({ selection }: { selection: Selection }): ReactNode {
   const isOnline = useIsOnline();
-  const [editedField, setEditedField] = useState<BusinessTextField>();
+  const location = useGrantedLocation();
   const input = useSearchInput((state) => state.businessCriteria);
   const criteria = {
     ...input,
@@ -32,41 +44,33 @@ export function BusinessSearch({ selection }: { selection: Selection }): ReactNo
     place: useDebouncedSearchText(input.place),
   };
   const query = useBusinessSearch(criteria);
+  const results = isOnline ? query.data : undefined;
 
-  function renderBody(): ReactNode {
+  function renderEmptyState(): ReactNode {
     if (!isOnline) return <SearchOffline />;
     const missingFields = getMissingCriteria(criteria);
     if (missingFields.length > 0) return <BusinessSearchStart missingFields={missingFields} />;
-    return <BusinessResults criteria={criteria} query={query} selection={selection} />;
+    if (!results) return <SearchFallback query={query} />;
+    return <NoBusinesses widerDistrict={criteria.trade ? results.placeDistricts[0] : undefined} />;
   }
 
   return (
-    <>
-      <Column gap="xs" style={[columnStyles.column, styles.controls]}>
-        {TEXT_FIELDS.map((field) => (
-          <Column key={field} gap="xs">
-            <SearchField
-              icon={FIELD_ICONS[field]}
-              accessibleName={t(`businesses.${field}`)}
-              placeholder={t(`businesses.${field}Placeholder`)}
-              value={input[field]}
-              onChangeText={(text) => {
-                setEditedField(field);
-                updateBusinessCriteria({ [field]: text });
-              }}
-            />
-            <SidewaysRow gap="sm">
-              {isOnline && field === editedField && criteria[field] !== '' && (
-                <SuggestionPills field={field} text={criteria[field]} />
-              )}
-            </SidewaysRow>
+    <CardList
+      query={query}
+      items={results?.items ?? []}
+      header={
+        <>
+          <Column gap="xs" style={{ paddingTop: space.md }}>
+            <BusinessFields searchTexts={criteria} />
+            <FilterBar results={results} />
           </Column>
-        ))}
-        <FilterBar results={query.data} />
-      </Column>
-      {renderBody()}
-    </>
+          {results && <ResultSummary results={results} />}
+        </>
+      }
+      empty={renderEmptyState()}
+      renderCard={(business) => (
+        <BusinessRow business={business} location={location} selection={selection} />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({ controls: { paddingTop: space.md, paddingBottom: space.sm } });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { getTradeSymbol } from '@/components/directory/subject-symbols';
 import { Callout } from '@/components/feedback/Callout';
 import { QueryView } from '@/components/feedback/QueryView';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { PillGroup, Section, Text, Tile, TileGrid } from '@/components/ui';
 import type { BusinessTextField } from '@/lib/api/businesses';
 import { useSuggestions } from '@/lib/hooks/use-businesses';
@@ -45,20 +44,20 @@ export function BusinessSearchStart({
   const { t } = useTranslation();
   if (missingFields.includes('trade')) {
     return (
-      <ScrollBody>
+      <>
         {!missingFields.includes('place') && <Callout text={t('businesses.addTrade')} />}
         <CommonTrades />
-      </ScrollBody>
+      </>
     );
   }
   return (
-    <ScrollBody>
+    <>
       <Callout text={t('businesses.addPlace')} />
       <Section title={t('businesses.commonPlaces')}>
         <PillGroup>
           <SuggestionPills field="place" text="" />
         </PillGroup>
       </Section>
-    </ScrollBody>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '@/components/feedback/StateMessage';
 import { CardList } from '@/components/layout/CardList';
+import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ResultCount, SearchFallback } from '@/components/search/SearchStates';
 import { ServiceDeskCard } from '@/components/search/ServiceDeskCard';
 import { SearchX } from '@/components/ui/icons';
@@ -25,7 +26,13 @@ export function ContactResults({
 }: ContactResultsProps): ReactNode {
   const { t } = useTranslation();
   const query = useContactSearch(searchText, department);
-  if (!query.data) return <SearchFallback query={query} />;
+  if (!query.data) {
+    return (
+      <ScrollBody>
+        <SearchFallback query={query} />
+      </ScrollBody>
+    );
+  }
   const { items, total, approximate } = query.data;
   const countText = approximate
     ? t('contacts.closestMatches')

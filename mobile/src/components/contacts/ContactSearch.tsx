@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { SearchField } from '@/components/forms/SearchField';
 import { columnStyles } from '@/components/layout/column-styles';
+import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ActiveFilterPill } from '@/components/search/ActiveFilterPill';
 import { SearchOffline } from '@/components/search/SearchStates';
 import { Column, PillGroup } from '@/components/ui';
@@ -42,19 +43,6 @@ export function ContactSearch({ selection }: { selection: Selection }): ReactNod
     if (text) void addRecentSearch(text);
   }
 
-  function renderBody(): ReactNode {
-    if (!isOnline) return <SearchOffline />;
-    if (!searchText && !department) return <ContactSearchStart />;
-    return (
-      <ContactResults
-        searchText={searchText}
-        department={department}
-        selection={selection}
-        onUseResult={saveRecentSearch}
-      />
-    );
-  }
-
   return (
     <>
       <Column gap="sm" style={[columnStyles.column, { paddingVertical: space.md }]}>
@@ -73,7 +61,16 @@ export function ContactSearch({ selection }: { selection: Selection }): ReactNod
           </PillGroup>
         )}
       </Column>
-      {renderBody()}
+      {isOnline && (searchText || department) ? (
+        <ContactResults
+          searchText={searchText}
+          department={department}
+          selection={selection}
+          onUseResult={saveRecentSearch}
+        />
+      ) : (
+        <ScrollBody>{isOnline ? <ContactSearchStart /> : <SearchOffline />}</ScrollBody>
+      )}
     </>
   );
 }

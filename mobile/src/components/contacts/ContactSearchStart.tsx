@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/feedback/QueryView';
 import { LoadMoreButton } from '@/components/layout/CardList';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ServiceDeskCard } from '@/components/search/ServiceDeskCard';
 import { Pill, PillGroup, Section, TileGrid } from '@/components/ui';
 import { History } from '@/components/ui/icons';
@@ -35,7 +34,7 @@ export function ContactSearchStart(): ReactNode {
   const { t } = useTranslation();
   const departments = useDepartments();
   return (
-    <ScrollBody>
+    <>
       <RecentSearches />
       <QueryView query={departments}>
         {({ items }) =>
@@ -52,6 +51,6 @@ export function ContactSearchStart(): ReactNode {
         }
       </QueryView>
       <ServiceDeskCard />
-    </ScrollBody>
+    </>
   );
 }

@@ -5,8 +5,8 @@ import { CachedDataBanner } from '@/components/feedback/Callout';
 import { Button, Column, Text } from '@/components/ui';
 import { ExternalLink } from '@/components/ui/icons';
 import { openWebPage } from '@/lib/actions/contact-actions';
+import { LazyRichText } from './LazyRichText';
 import { PublishDate } from './NewsRow';
-import RichText from './RichText';
 
 export function NewsDetail({ item }: { item: NewsItem }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function NewsDetail({ item }: { item: NewsItem }): ReactNode {
         </Text>
         <PublishDate item={item} />
       </Column>
-      <RichText html={item.body} />
+      <LazyRichText html={item.body} />
       {item.url !== '' && (
         <Button
           variant="outline"

@@ -6,7 +6,7 @@ import { openWebPage } from '@/lib/actions/contact-actions';
 import { showErrorToast } from '@/lib/toasts';
 import { type Colors, fontFamilies, space, textStyles, useTheme } from '@/theme';
 
-const SYSTEM_FONTS = Object.values(fontFamilies);
+const SYSTEM_FONTS = Object.values(fontFamilies).flatMap((fontStack) => fontStack.split(', '));
 
 function openLink(url: string): void {
   if (/^https?:/i.test(url)) void openWebPage(url);
@@ -29,6 +29,7 @@ function createHtmlStyles(colors: Colors): Pick<RenderHTMLProps, 'baseStyle' | '
       p: block,
       ul: block,
       ol: block,
+      li: { paddingLeft: space.sm },
       strong,
       b: strong,
       a: { color: colors.accent, textDecorationColor: colors.accent },
@@ -36,7 +37,7 @@ function createHtmlStyles(colors: Colors): Pick<RenderHTMLProps, 'baseStyle' | '
   };
 }
 
-export default function RichText({ html }: { html: string }): ReactNode {
+export function RichText({ html }: { html: string }): ReactNode {
   const { colors } = useTheme();
   const htmlStyles = useMemo(() => createHtmlStyles(colors), [colors]);
   const source = useMemo(() => ({ html }), [html]);

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventRow } from '@/components/content/EventRow';
+import { usePreloadRichText } from '@/components/content/LazyRichText';
 import { NewsRow } from '@/components/content/NewsRow';
 import { CachedDataBanner } from '@/components/feedback/Callout';
 import { QueryFallback, QueryView } from '@/components/feedback/QueryView';
@@ -52,6 +53,7 @@ export function HomeFeed(): ReactNode {
   const queries = [events, news, useDepartments(), useChamber()];
   const refetchAll = (): Promise<unknown> => Promise.all(queries.map((query) => query.refetch()));
   const hasContent = events.data !== undefined || news.data !== undefined;
+  usePreloadRichText(hasContent);
   return (
     <ScrollBody onRefresh={refetchAll}>
       <SearchShortcut />

@@ -67,21 +67,31 @@ export function CardList<Item>({
       data={items}
       renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}
       ListHeaderComponent={<Column gap="md">{header}</Column>}
-      ListEmptyComponent={<View style={styles.card}>{empty}</View>}
+      ListEmptyComponent={
+        <Column gap="section" style={styles.card}>
+          {empty}
+        </Column>
+      }
       ListFooterComponent={query && items.length > 0 ? <LoadMoreButton query={query} /> : null}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       windowSize={MOUNTED_SCREEN_COUNT}
       initialNumToRender={6}
+      automaticallyAdjustKeyboardInsets={!listProps.inverted}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[columnStyles.scrollContent, styles.content]}
+      contentContainerStyle={[
+        columnStyles.scrollContent,
+        styles.content,
+        listProps.inverted && styles.invertedContent,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
+  invertedContent: { flexGrow: 1, justifyContent: 'flex-end' },
   card: { paddingTop: space.md },
 });

@@ -1,16 +1,22 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/theme';
 
-interface ScreenProps {
+export interface ScreenProps {
   /** False above the tabs, where the screen itself must clear the home bar. */
   hasTabBar?: boolean;
+  /** True when a field sits at the bottom, outside any scroll view. */
+  hasPinnedInput?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ hasTabBar = true, children }: ScreenProps): ReactNode {
+export function Screen({
+  hasTabBar = true,
+  hasPinnedInput = false,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = {
@@ -19,9 +25,14 @@ export function Screen({ hasTabBar = true, children }: ScreenProps): ReactNode {
     paddingBottom: hasTabBar ? 0 : bottom,
     paddingLeft: left,
   };
+  // iOS scroll views make room for the keyboard themselves; edge-to-edge Android never does.
+  const needsKeyboardPadding = hasPinnedInput || Platform.OS === 'android';
   return (
-    // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" enabled={useIsFocused()} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={useIsFocused() && needsKeyboardPadding}
+      style={styles.screen}
+    >
       <View role="main" style={[styles.screen, insets]}>
         {children}
       </View>

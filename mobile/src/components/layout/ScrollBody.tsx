@@ -12,6 +12,7 @@ interface ScrollBodyProps {
 export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode {
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[columnStyles.scrollContent, { gap: space.section }]}

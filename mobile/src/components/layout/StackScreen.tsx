@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { BackHeader, type BackHeaderProps } from './Headers';
-import { Screen } from './Screen';
-
-interface StackScreenProps extends BackHeaderProps {
-  hasTabBar?: boolean;
-  children: ReactNode;
-}
+import { Screen, type ScreenProps } from './Screen';
 
 /** A screen below a tab's root, with a back arrow and a centred title. */
-export function StackScreen({ hasTabBar, children, ...headerProps }: StackScreenProps): ReactNode {
+export function StackScreen({
+  title,
+  parentPath,
+  children,
+  ...screenProps
+}: BackHeaderProps & ScreenProps): ReactNode {
   return (
-    <Screen hasTabBar={hasTabBar}>
-      <BackHeader {...headerProps} />
+    <Screen {...screenProps}>
+      <BackHeader title={title} parentPath={parentPath} />
       {children}
     </Screen>
   );

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/feedback/QueryView';
 import { StateMessage } from '@/components/feedback/StateMessage';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button, Text } from '@/components/ui';
 import { Star, WifiOff } from '@/components/ui/icons';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
@@ -13,26 +12,24 @@ import { ServiceDeskCard } from './ServiceDeskCard';
 export function SearchOffline(): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollBody>
-      <StateMessage icon={WifiOff} title={t('search.offlineTitle')} text={t('search.offlineText')}>
-        <ServiceDeskCard />
-        <Button
-          variant="outline"
-          icon={Star}
-          label={t('search.openFavourites')}
-          onPress={() => router.navigate('/favourites')}
-        />
-      </StateMessage>
-    </ScrollBody>
+    <StateMessage icon={WifiOff} title={t('search.offlineTitle')} text={t('search.offlineText')}>
+      <ServiceDeskCard />
+      <Button
+        variant="outline"
+        icon={Star}
+        label={t('search.openFavourites')}
+        onPress={() => router.navigate('/favourites')}
+      />
+    </StateMessage>
   );
 }
 
 export function SearchFallback({ query }: { query: QueryState<unknown> }): ReactNode {
   return (
-    <ScrollBody>
+    <>
       <QueryFallback query={query} />
       {query.error && <ServiceDeskCard />}
-    </ScrollBody>
+    </>
   );
 }
 

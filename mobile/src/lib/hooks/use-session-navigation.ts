@@ -1,7 +1,6 @@
-import type { PushTarget } from '@chamberline/contract/push';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { getAppServices } from '../app-services';
 import type { ReceivedPush } from '../device/push-service';
 import { getNoticePath, getThreadPath } from '../paths';
@@ -9,23 +8,23 @@ import { getSession, useSessionStore } from '../stores/session';
 import { showToast } from '../toasts';
 import { refreshMemberData } from './use-refresh-member-data';
 
-function openPushTarget({ type, id }: PushTarget): void {
-  router.navigate(type === 'thread' ? getThreadPath(id) : getNoticePath(id), { withAnchor: true });
-}
-
-function handlePush({ target, wasTapped }: ReceivedPush): void {
+function handlePush({ target, wasTapped }: ReceivedPush, currentPath: string): void {
+  const targetPath = target.type === 'thread' ? getThreadPath(target.id) : getNoticePath(target.id);
+  const openTarget = (): void => router.navigate(targetPath, { withAnchor: true });
   refreshMemberData();
-  if (wasTapped) {
-    openPushTarget(target);
-  } else if (getSession()) {
-    const action = { label: t('common.open'), onPress: () => openPushTarget(target) };
-    showToast(t(`push.${target.type}`), { action, position: 'top' });
-  }
+  if (wasTapped) return openTarget();
+
+  const isReadingThread = target.type === 'thread' && targetPath === currentPath;
+  if (!getSession() || isReadingThread) return;
+  const action = { label: t('common.open'), onPress: openTarget };
+  showToast(t(`push.${target.type}`), { action, position: 'top' });
 }
 
 /** Navigates for events from outside any screen: a push, or a session that expired. */
 export function useSessionNavigation(): void {
-  useEffect(() => getAppServices().push.onReceive(handlePush), []);
+  const currentPath = usePathname();
+  const onPush = useEffectEvent((push: ReceivedPush) => handlePush(push, currentPath));
+  useEffect(() => getAppServices().push.onReceive(onPush), []);
 
   const hasExpired = useSessionStore((state) => state.hasExpired);
   useEffect(() => {

@@ -29,28 +29,30 @@ function serialiseCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persistOptions: PersistQueryClientOptions = {
-  queryClient,
-  buster: CACHE_VERSION,
-  maxAge: Infinity,
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'chamberline/query-cache',
-    throttleTime: 250,
-    serialize: serialiseCache,
-  }),
-  hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED_QUERY.gcTime } } },
-  dehydrateOptions: {
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.isPersisted === true && state.data !== undefined,
-  },
-};
+function createPersistOptions(): PersistQueryClientOptions {
+  return {
+    queryClient,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'chamberline/query-cache',
+      throttleTime: 250,
+      serialize: serialiseCache,
+    }),
+    hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED_QUERY.gcTime } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.isPersisted === true && state.data !== undefined,
+    },
+  };
+}
 
 export async function restoreQueryCache(): Promise<void> {
   // The library deletes an unreadable cache before it rethrows, and all of it can be refetched.
-  await persistQueryClientRestore(persistOptions).catch(() => {});
+  await persistQueryClientRestore(createPersistOptions()).catch(() => {});
 }
 
 export function startQueryPersistence(): () => void {
-  return persistQueryClientSubscribe(persistOptions);
+  return persistQueryClientSubscribe(createPersistOptions());
 }

@@ -9,7 +9,7 @@ export default function ThreadScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <StackScreen title={t('mailbox.threadTitle')} parentPath="/mailbox">
+    <StackScreen title={t('mailbox.threadTitle')} parentPath="/mailbox" hasPinnedInput>
       <MemberGate feature="mailbox">
         {(userId) => <Conversation key={id} userId={userId} threadId={id} />}
       </MemberGate>

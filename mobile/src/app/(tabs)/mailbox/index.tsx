@@ -16,7 +16,7 @@ export default function MailboxScreen(): ReactNode {
   const { selectedId } = selection;
   const header = <TabHeader title={t('tabs.mailbox')} />;
   return (
-    <Screen>
+    <Screen hasPinnedInput>
       <MemberGate feature="mailbox" guestHeader={header}>
         {(userId) => (
           <SplitView
