@@ -1,6 +1,7 @@
+import { readPdfPageSize, readPdfText } from '@chamberline/test/server/read-pdf';
 import { signInMember } from '@chamberline/test/server/sign-in';
 import { startTestServer, type TestServer } from '@chamberline/test/server/test-server';
-import { extractText, getDocumentProxy } from 'unpdf';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { issueRecordSheet } from './record-sheet-store';
 import { renderRecordSheet } from './sheet-layout';
@@ -40,11 +41,6 @@ function requestSheet(firmId = 'own', language = 'en') {
   });
 }
 
-async function readPdfText(bytes: Buffer) {
-  const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
-  return text;
-}
-
 async function requestSheetText(language?: string) {
   return readPdfText((await requestSheet('own', language)).rawPayload);
 }
@@ -52,8 +48,7 @@ async function requestSheetText(language?: string) {
 test('the sheet is an A4 PDF named after its reference', async () => {
   const response = await requestSheet();
   const [reference] = (await readPdfText(response.rawPayload)).match(REFERENCE);
-  const page = await (await getDocumentProxy(new Uint8Array(response.rawPayload))).getPage(1);
-  expect(page.view).toEqual([0, 0, 595.28, 841.89]);
+  expect(await readPdfPageSize(response.rawPayload)).toEqual({ width: 595.28, height: 841.89 });
   expect(response.headers).toMatchObject({
     'content-type': 'application/pdf',
     'content-disposition': `attachment; filename="Record-sheet-${reference}.pdf"`,
@@ -103,6 +98,17 @@ test('a long name and 100 trades are printed in full, on numbered pages', async 
 test('characters that the font lacks are transliterated', async () => {
   await server.putRecords('businesses', [{ ...FIRM, name: '北京 Müller' }]);
   expect(await requestSheetText()).toContain('BeiJing Müller');
+});
+
+test('a name of any characters leaves the rest of the sheet readable', async () => {
+  const suffixes = fc.string({ unit: 'grapheme', maxLength: 40, size: 'max' });
+  await fc.assert(
+    fc.asyncProperty(suffixes, async (suffix) => {
+      await server.putRecords('businesses', [{ ...FIRM, name: `A${suffix}` }]);
+      expect(await requestSheetText()).toContain('Membership number M-1042 Status Active');
+    }),
+    { numRuns: 15 },
+  );
 });
 
 test.each(['other', 'missing'])('the firm "%s" answers 404', async (firmId) => {
