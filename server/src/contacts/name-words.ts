@@ -6,7 +6,7 @@ function createWordSet(words: string): Set<string> {
 }
 
 const SALUTATIONS = createWordSet(`
-  mr mrs ms miss mx mister madam sir dame lord lady frau herr herrn hr fr mme mlle
+  mr mrs ms miss mx mister madam sir dame lord lady frau herr herrn mme mlle
 `);
 
 const PREFIX_TITLES = createWordSet(`
@@ -17,7 +17,7 @@ const PREFIX_TITLES = createWordSet(`
 // Without a full stop these may be names: Phil, Nat, Pol.
 const ABBREVIATED_PREFIX_TITLES = createWordSet(`
   univ priv doz dra dott dkff kfm kffr wirt wirtsch inf ass jur iur rer soc oec nat pol techn
-  phil med habil hc mult lic mstr bmstr arch dir mgr stb rev cllr hon
+  phil med habil hc mult lic mstr bmstr hr fr arch dir mgr stb rev cllr hon
 `);
 
 const SUFFIX_TITLES = createWordSet(`

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import SearchableMap from 'minisearch/SearchableMap';
 import { appendValue } from './multimap';
 import type { Language } from './stems';
@@ -20,6 +21,7 @@ function mergeLists<Item>(lists: Iterable<Item[] | undefined>): Item[] {
 /** An inverted index whose words are found by spelling, prefix or edit distance. */
 export class Lexicon<Posting> {
   readonly entryByText = new Map<string, LexiconEntry<Posting>>();
+  private readonly entriesByInitial = new Map<string, LexiconEntry<Posting>[]>();
   protected readonly entriesBySpelling = new SearchableMap<LexiconEntry<Posting>[]>();
 
   addWord(word: Word): LexiconEntry<Posting> {
@@ -54,8 +56,18 @@ export class Lexicon<Posting> {
     return mergeLists(results.map(([entries]) => entries));
   }
 
+  /** Far quicker than `findByDistance` for more than one edit, as it keeps the first letter. */
+  findByDistanceAfterInitial({ key }: Word, maxDistance: number): LexiconEntry<Posting>[] {
+    return (this.entriesByInitial.get(key.charAt(0)) ?? []).filter(
+      ({ word }) =>
+        Math.abs(word.key.length - key.length) <= maxDistance &&
+        distance(word.key, key) <= maxDistance,
+    );
+  }
+
   protected addEntry(entry: LexiconEntry<Posting>): LexiconEntry<Posting> {
-    const { text, spellings } = entry.word;
+    const { text, key, spellings } = entry.word;
+    appendValue(this.entriesByInitial, key.charAt(0), entry);
     this.entryByText.set(text, entry);
     for (const spelling of spellings) {
       this.entriesBySpelling.update(spelling, (entries) => entries?.concat(entry) ?? [entry]);

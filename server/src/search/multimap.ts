@@ -1,9 +1,4 @@
-interface Multimap<Key, Value> {
-  get(key: Key): Value[] | undefined;
-  set(key: Key, values: Value[]): unknown;
-}
-
-export function appendValue<Key, Value>(map: Multimap<Key, Value>, key: Key, value: Value): void {
+export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
   const values = map.get(key);
   if (values) values.push(value);
   else map.set(key, [value]);

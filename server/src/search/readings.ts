@@ -27,7 +27,9 @@ interface AnalysisRules {
   canJoin: (left: Token, right: Token) => boolean;
 }
 
-const PART_STRENGTH = 0.85;
+// A short part is often a coincidence: "Staub" in "Staubsauger".
+const PART_STRENGTH = { short: 0.85, long: 0.92 };
+const MIN_LONG_PART_LENGTH = 8;
 const MAX_JOINED_TOKEN_COUNT = 3;
 
 /** "E-commerce" also reads as "ecommerce", and "van der Berg" as "vanderberg". */
@@ -59,7 +61,9 @@ export function analyseTokens(tokens: Token[], rules: AnalysisRules): AnalysedTe
     readings.push({ kind: 'typed', word: token.word, terms: tokenTerms, strength: 1 });
     if (parts.length === 1) continue;
     for (const term of tokenTerms) {
-      readings.push({ kind: 'part', word: term.word, terms: [term], strength: PART_STRENGTH });
+      const strength =
+        PART_STRENGTH[term.word.key.length < MIN_LONG_PART_LENGTH ? 'short' : 'long'];
+      readings.push({ kind: 'part', word: term.word, terms: [term], strength });
     }
   }
   return { terms, readings: [...readings, ...createJoinedReadings(tokens, terms, rules)] };

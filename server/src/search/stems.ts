@@ -17,7 +17,8 @@ const PROTECTED_WORDS = new Set(
 );
 
 const UMLAUT_DIGRAPH = /(?<=[ao]|(?<![aeq])u)e/g;
-const PAST_PARTICIPLE = /^ge(.{4,}?)(?:(?<=[dt])et|(?<=[gkr])t)$/;
+// The German stemmer leaves "gekündigt" and "verjährt" as they are.
+const PAST_PARTICIPLE = /^(?:ge|(?=be|ent|er|ver|uber))(.{4,}?)(?:(?<=[dt])et|(?<=[gkr])t)$/;
 
 /** The language of a word is unknown, so `key` (folded, with umlauts as digraphs) gets both. */
 export function computeStems(key: string): Stems {

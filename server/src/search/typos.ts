@@ -12,8 +12,7 @@ const MIN_LENGTH = {
   doubtful: 3,
   slip: 4,
   oneEdit: 5,
-  firstLetter: 6,
-  anyLetter: 8,
+  unlikelyEdit: 6,
   twoEdits: 8,
   anyTwoEdits: 11,
 };
@@ -43,8 +42,9 @@ function getMinLengthForEdit(typed: string, intended: string): number {
   const isConfusable = [wrong + right, right + wrong].some((pair) =>
     CONFUSABLE_LETTERS.includes(pair),
   );
-  if (typed.length === intended.length && !isConfusable) return MIN_LENGTH.anyLetter;
-  return index === 0 ? MIN_LENGTH.firstLetter : MIN_LENGTH.oneEdit;
+  const isUnlikelyLetter = typed.length === intended.length && !isConfusable;
+  if (isUnlikelyLetter && index === 0) return MIN_LENGTH.twoEdits;
+  return isUnlikelyLetter || index === 0 ? MIN_LENGTH.unlikelyEdit : MIN_LENGTH.oneEdit;
 }
 
 function classifySingleEdit(typed: string, intended: string): TypoKind {
@@ -61,7 +61,7 @@ function classifyDoubleEdit(typed: string, intended: string): TypoKind {
   );
   const minLength =
     typedConsonants === intendedConsonants ? MIN_LENGTH.twoEdits : MIN_LENGTH.anyTwoEdits;
-  return typed.length >= minLength && typed[0] === intended[0] ? 'twoEdits' : 'doubtful';
+  return typed.length >= minLength ? 'twoEdits' : 'doubtful';
 }
 
 /** Returns the nearest words of `lexicon` that `word` may be a mistyping of. */
@@ -83,6 +83,6 @@ export function findCorrections<Posting>(
   ];
   if (nearest.length > 0 || key.length < MIN_LENGTH.twoEdits) return nearest;
   return lexicon
-    .findByDistance(word, 2)
+    .findByDistanceAfterInitial(word, 2)
     .map((entry) => ({ ...entry, kind: classifyDoubleEdit(key, entry.word.key) }));
 }

@@ -33,9 +33,9 @@ export interface Token {
 
 const SIMILARITY = { identical: 1, transliterated: 0.98, inflected: 0.92, umlautDropped: 0.9 };
 
-// "R&D" is one word. An English contraction or possessive is consumed with its word.
+// "R&D" and "L/C" are single words. A contraction or possessive goes with its word.
 const TOKEN =
-  /(?<word>\p{L} ?[&+] ?\p{L}s?(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*)(?:['’](?<clitic>s|t|m|d|ll|re|ve)(?!\p{L}))?/giu;
+  /(?<word>\p{L} ?[&+/] ?\p{L}s?(?!\p{L})|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*)(?:['’](?<clitic>s|t|m|d|ll|re|ve)(?!\p{L}))?/giu;
 
 export const getWord = memoiseByText((text) => new Word(text));
 

@@ -15,7 +15,7 @@ export interface FieldValue {
   field: Field;
   text: string;
   analysis: AnalysedValue;
-  contacts: Contact[];
+  contactIndexes: number[];
 }
 
 export interface Posting {
@@ -24,6 +24,8 @@ export interface Posting {
 }
 
 export interface ContactIndex {
+  /** Sorted by id, which breaks ties. */
+  contacts: Contact[];
   thesaurus: Thesaurus;
   names: Lexicon<Posting>;
   /** The words of topics, keywords, departments and roles. */
@@ -68,6 +70,7 @@ function addPronunciations(index: ContactIndex): void {
 
 export function buildContactIndex(contacts: Contact[], analyser: TextAnalyser): ContactIndex {
   const index: ContactIndex = {
+    contacts,
     thesaurus: analyser.thesaurus,
     names: new Lexicon(),
     subjects: new InflectedLexicon(),
@@ -75,14 +78,16 @@ export function buildContactIndex(contacts: Contact[], analyser: TextAnalyser): 
     mentionsByConcept: new Map(),
   };
   for (const [field, readTexts] of FIELD_READERS) {
-    const contactsByText = new Map<string, Contact[]>();
-    for (const contact of contacts) {
-      for (const text of new Set(readTexts(contact))) appendValue(contactsByText, text, contact);
+    const indexesByText = new Map<string, number[]>();
+    for (const [contactIndex, contact] of contacts.entries()) {
+      for (const text of new Set(readTexts(contact))) {
+        appendValue(indexesByText, text, contactIndex);
+      }
     }
     const analyseText = field === 'name' ? analyser.analyseName : analyser.analyseSubject;
     const addValue = field === 'name' ? addName : addSubject;
-    for (const [text, owners] of contactsByText) {
-      addValue(index, { field, text, contacts: owners, analysis: analyseText(text) });
+    for (const [text, contactIndexes] of indexesByText) {
+      addValue(index, { field, text, contactIndexes, analysis: analyseText(text) });
     }
   }
   addPronunciations(index);

@@ -61,11 +61,12 @@ function weighNamePart(query: Query, hit: Hit): Hit {
 /** With `isAboutSubject`, a name that only resembles a word of the query finds nobody. */
 export function findNameHits(index: ContactIndex, query: Query, isAboutSubject: boolean): Hit[] {
   const mayBeName = query.searchTerms.length <= MAX_NAME_WORD_COUNT;
+  const mayBeMisspeltName = mayBeName && (!isAboutSubject || query.searchTerms.length > 1);
 
   function findReadingHits(reading: Reading): Hit[] {
     if (reading.kind === 'part' || reading.kind === 'corrected') return [];
     const literalHits = findLiteralHits(index, reading, mayBeName && reading.kind === 'typed');
-    if (!mayBeName || reading.kind === 'joined') return literalHits;
+    if (!mayBeMisspeltName || reading.kind === 'joined') return literalHits;
 
     const isExistingName = literalHits.some(({ kind }) => kind === 'word');
     const typoHits = findTypoHits(index, reading);

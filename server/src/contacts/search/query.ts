@@ -7,7 +7,7 @@ import { type Token, tokeniseText, type Word } from '../../search/words';
 import { listTitles, parseNameParts } from '../name-parts';
 import type { ContactIndex } from './contact-index';
 import { selectTerms } from './text-analyser';
-import { TYPO_STRENGTH } from './weights';
+import { STRENGTH, TYPO_STRENGTH } from './weights';
 
 export interface Query extends AnalysedText {
   /** The terms that are looked up in the index. The others only add to a match. */
@@ -20,7 +20,7 @@ export interface Query extends AnalysedText {
   mentions: ConceptMention[];
 }
 
-// These bound the cost of a query. No question of 200 characters comes near them.
+// These bound the cost of a query.
 const MAX_TOKEN_COUNT = 50;
 const MAX_SEARCH_TERM_COUNT = 20;
 const MAX_CORRECTED_WORD_COUNT = 4;
@@ -28,8 +28,12 @@ const MAX_CORRECTED_WORD_COUNT = 4;
 // The thesaurus is large enough to hold a near miss of many a short word: "hiking", "hiring".
 const MIN_THESAURUS_EDIT_LENGTH = { slip: 5, oneEdit: 9, twoEdits: 10, doubtful: Infinity };
 
-function startsIndexedWord({ names, subjects }: ContactIndex, word: Word): boolean {
-  return names.hasPrefix(word) || subjects.hasPrefix(word) || subjects.findForms(word).length > 0;
+function startsIndexedWord({ names, subjects, thesaurus }: ContactIndex, word: Word): boolean {
+  return (
+    names.hasPrefix(word) ||
+    subjects.hasPrefix(word) ||
+    subjects.findForms(word).some((entry) => thesaurus.compareForms(word, entry.word) > 0)
+  );
 }
 
 function splitQueryToken(index: ContactIndex, token: Token): Word[] {
@@ -40,6 +44,8 @@ function splitQueryToken(index: ContactIndex, token: Token): Word[] {
   const isKnown = (spelling: string): boolean =>
     germanSpellings.has(spelling) || index.subjects.hasSpelling(spelling);
   const parts = splitCompound(word, isKnown);
+  // "Übergeben" means more than "über" and "geben".
+  if (parts.every((part) => isFillerWord({ ...token, word: part }))) return [word];
   // An English word such as "healthcare" splits only when all its parts are known.
   if (parts.every(({ key }) => isKnown(key))) return parts;
   return englishSpellings.has(word.key) ? [word] : parts;
@@ -48,7 +54,7 @@ function splitQueryToken(index: ContactIndex, token: Token): Word[] {
 function correctReading({ subjects, thesaurus }: ContactIndex, reading: Reading): Reading[] {
   const { word: typedWord, terms } = reading;
   const corrections = [
-    ...findCorrections(subjects, typedWord).filter(({ kind }) => kind !== 'doubtful'),
+    ...findCorrections(subjects, typedWord),
     ...findCorrections(thesaurus.lexicon, typedWord).filter(
       ({ kind }) => typedWord.key.length >= MIN_THESAURUS_EDIT_LENGTH[kind],
     ),
@@ -91,7 +97,9 @@ export function parseQuery(index: ContactIndex, text: string): Query {
   });
   const { terms } = analysis;
   const readings = [...analysis.readings, ...createCorrectedReadings(index, analysis.readings)];
-  const mentions = index.thesaurus.findMentions(readings);
+  const mentions = index.thesaurus.findMentions(
+    readings.filter(({ strength }) => strength > STRENGTH.supporting),
+  );
   const mentionedTerms = [...new Set(mentions.flatMap((mention) => mention.terms))];
   const titleTerms = selectTerms(terms, listTitles(text).join(' '));
   const searchTerms = selectSearchTerms(terms, titleTerms, mentionedTerms);

@@ -1,5 +1,4 @@
 import type { Contact } from '@chamberline/contract/contacts';
-import { appendValue } from '../../search/multimap';
 import type { Query } from './query';
 import { computeEvidence } from './restraint';
 import { combineScores, type ScoredMatch } from './scores';
@@ -13,16 +12,12 @@ export interface RankedContact {
   matches: ScoredMatch[];
 }
 
-type Ranked = Pick<RankedContact, 'tier' | 'score'>;
+type Rank = Pick<RankedContact, 'tier' | 'score'>;
 
-const MIN_FRACTION_OF_BEST_SCORE = 0.75;
+const MIN_FRACTION_OF_BEST_SCORE = 0.7;
 
-function compareRanks(left: Ranked, right: Ranked): number {
+function compareRanks(left: Rank, right: Rank): number {
   return left.tier - right.tier || right.score - left.score;
-}
-
-function compareContacts(left: RankedContact, right: RankedContact): number {
-  return compareRanks(left, right) || (left.contact.id < right.contact.id ? -1 : 1);
 }
 
 function rankContact(query: Query, contact: Contact, matches: ScoredMatch[]): RankedContact {
@@ -31,32 +26,46 @@ function rankContact(query: Query, contact: Contact, matches: ScoredMatch[]): Ra
   return { contact, tier, score: combineScores(query, matches), matches };
 }
 
+function listCandidates(
+  contacts: Contact[],
+  query: Query,
+  matches: ScoredMatch[],
+): RankedContact[] {
+  const matchesByContactIndex = new Array<ScoredMatch[] | undefined>(contacts.length);
+  for (const match of matches.toSorted(compareRanks)) {
+    for (const contactIndex of match.value.contactIndexes) {
+      (matchesByContactIndex[contactIndex] ??= []).push(match);
+    }
+  }
+  const candidates: RankedContact[] = [];
+  contacts.forEach((contact, contactIndex) => {
+    const contactMatches = matchesByContactIndex[contactIndex];
+    if (contactMatches) candidates.push(rankContact(query, contact, contactMatches));
+  });
+  return candidates;
+}
+
 /** Below a literal match, a loose one must cover the whole query. Otherwise it must score close. */
 function isCloseToBest(query: Query, candidate: RankedContact, best: RankedContact): boolean {
   if (best.tier === Tier.loose) return candidate.score >= MIN_FRACTION_OF_BEST_SCORE * best.score;
   return coversTerms(candidate.matches, query.requiredTerms);
 }
 
-/** Orders contacts by tier, then score, then id, and drops loose matches that are not credible. */
+/** Orders by tier, then score, then as in `contacts`. Drops loose matches that are not credible. */
 export function rankContacts(
+  contacts: Contact[],
   query: Query,
   matches: ScoredMatch[],
   minEvidence: number,
 ): RankedContact[] {
-  const matchesByContact = new Map<Contact, ScoredMatch[]>();
-  for (const match of matches.toSorted(compareRanks)) {
-    for (const contact of match.value.contacts) appendValue(matchesByContact, contact, match);
-  }
-  const candidates = [...matchesByContact]
-    .map(([contact, contactMatches]) => rankContact(query, contact, contactMatches))
-    .filter(
-      (candidate) =>
-        candidate.tier !== Tier.loose || computeEvidence(query, candidate.matches) > minEvidence,
-    );
+  const candidates = listCandidates(contacts, query, matches).filter(
+    (candidate) =>
+      candidate.tier !== Tier.loose || computeEvidence(query, candidate.matches) > minEvidence,
+  );
   if (candidates.length === 0) return [];
 
   const best = candidates.reduce((left, right) => (compareRanks(left, right) <= 0 ? left : right));
   return candidates
     .filter((candidate) => candidate.tier !== Tier.loose || isCloseToBest(query, candidate, best))
-    .sort(compareContacts);
+    .sort(compareRanks);
 }

@@ -36,20 +36,20 @@ function computeSpecificity(query: Query, { value, coverage }: ValueMatch, hit: 
   return isSubject || isFamilyName ? 1 : coverage;
 }
 
-/** Two faint resemblances in one name confirm each other: "Jon Smit". */
-function resemblesFullName(query: Query, match: ValueMatch): boolean {
+/** Resemblances within one value confirm each other: "Jon Smit", "minimum aage". */
+function resemblesWholeQuery(query: Query, match: ValueMatch): boolean {
   return (
-    match.value.field === 'name' &&
+    (match.value.field === 'name' || match.coverage === 1) &&
     match.hits.length > 1 &&
-    query.searchTerms.length > 1 &&
+    sumShares(query.searchTerms) > 1 &&
     coversTerms([match], query.searchTerms)
   );
 }
 
 export function computeEvidence(query: Query, matches: ValueMatch[]): number {
-  if (matches.some((match) => resemblesFullName(query, match))) return Infinity;
+  if (matches.some((match) => resemblesWholeQuery(query, match))) return Infinity;
   let evidence = 0;
-  for (const term of query.searchTerms) {
+  for (const term of query.requiredTerms) {
     let best = 0;
     for (const match of matches) {
       for (const hit of match.hits) {

@@ -13,7 +13,8 @@ export interface ScoredMatch extends ValueMatch {
 
 const FILLER_WEIGHT = 0.2;
 const FREQUENCY_PENALTY = 0.1;
-const COVERAGE_WEIGHT = 0.3;
+// A chamber subject means the same within a longer text. Another word depends on its context.
+const COVERAGE_WEIGHT = { subject: 0.3, otherWord: 0.6 };
 const REPETITION_BONUS = 0.08;
 
 function sumValues(values: number[]): number {
@@ -25,7 +26,8 @@ function computeTermWeight(query: Query, term: Term, matches: ValueMatch[]): num
   if (!query.requiredTerms.includes(term)) return FILLER_WEIGHT * term.share;
   let contactCount = 1;
   for (const { value, hits } of matches) {
-    if (hits.some((hit) => hit.queryTerms.includes(term))) contactCount += value.contacts.length;
+    if (hits.some((hit) => hit.queryTerms.includes(term)))
+      contactCount += value.contactIndexes.length;
   }
   return term.share / (1 + FREQUENCY_PENALTY * Math.log(contactCount));
 }
@@ -34,11 +36,14 @@ export function scoreMatches(query: Query, matches: ValueMatch[]): ScoredMatch[]
   const weightedTerms = query.terms.map((term) => ({
     term,
     weight: computeTermWeight(query, term, matches),
+    isSubject: query.mentions.some(({ terms }) => terms.includes(term)),
   }));
   return matches.map((match) => {
     const { value, hits, coverage } = match;
-    const valueWeight = FIELD_WEIGHT[value.field] * (1 - COVERAGE_WEIGHT * (1 - coverage));
-    const termScores = weightedTerms.map(({ term, weight }) => {
+    const termScores = weightedTerms.map(({ term, weight, isSubject }) => {
+      const coverageWeight =
+        COVERAGE_WEIGHT[isSubject || value.field === 'name' ? 'subject' : 'otherWord'];
+      const valueWeight = FIELD_WEIGHT[value.field] * (1 - coverageWeight * (1 - coverage));
       let bestStrength = 0;
       for (const { queryTerms, strength } of hits) {
         if (strength > bestStrength && queryTerms.includes(term)) bestStrength = strength;

@@ -33,5 +33,5 @@ export function searchContacts(index: ContactIndex, text: string): RankedContact
   const matches = groupHitsByValue(parsedQuery, hits);
   const query = requireQuotedTerms(parsedQuery, matches);
   const minEvidence = computeMinEvidence(query, hits, index.thesaurus);
-  return rankContacts(query, scoreMatches(query, matches), minEvidence);
+  return rankContacts(index.contacts, query, scoreMatches(query, matches), minEvidence);
 }

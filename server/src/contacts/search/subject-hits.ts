@@ -1,7 +1,6 @@
 import type { Reading } from '../../search/readings';
 import { type Concept, listRelatedConcepts } from '../../search/thesaurus/concepts';
 import type { ConceptMention } from '../../search/thesaurus/thesaurus';
-import { compareWords } from '../../search/words';
 import type { ContactIndex } from './contact-index';
 import { comparePrefix, createHits, type Hit, omitUnreachedJoins } from './hits';
 import type { Query } from './query';
@@ -31,20 +30,16 @@ function findWordHits(
     ...subjects
       .findForms(typed)
       .map(({ word, postings }) =>
-        createHits(
-          reading,
-          postings,
-          'word',
-          compareWords(typed, word, thesaurus.getLanguages(word)),
-        ),
+        createHits(reading, postings, 'word', thesaurus.compareForms(typed, word)),
       ),
     ...(isPrefix ? subjects.findByPrefix(typed) : []).map(({ word, postings }) => {
       const strength = STRENGTH.subjectPrefix * comparePrefix(typed, word);
       return createHits(reading, omitUnreachedJoins(postings, typed), 'fragment', strength);
     }),
-    ...(isInfix ? subjects.findByInfix(typed) : []).map(({ postings }) =>
-      createHits(reading, postings, 'fragment', STRENGTH.infix),
-    ),
+    ...(isInfix ? subjects.findByInfix(typed) : []).map(({ postings }) => {
+      const wholeWords = postings.filter((posting) => posting.reading.kind === 'typed');
+      return createHits(reading, wholeWords, 'fragment', STRENGTH.infix);
+    }),
   ].flat();
 }
 

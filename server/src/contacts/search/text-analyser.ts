@@ -56,12 +56,15 @@ export function createTextAnalyser(ownGroups: SynonymGroups): TextAnalyser {
   function analyseSubject(text: string): AnalysedValue {
     const tokens = tokeniseText(text);
     const { terms, readings } = analyseTokens(tokens, {
-      splitToken: ({ word }) => splitGermanWord(word.text),
+      splitToken: (token) =>
+        isFillerWord(token) ? [token.word] : splitGermanWord(token.word.text),
       canJoin: (left, right) => tokens.length === 2 || isHyphenated(text, left, right),
     });
-    const contentTerms = terms.filter((term) => !isFillerTerm(term));
-    const mainTerms = contentTerms.length > 0 ? contentTerms : terms;
     const mentions = thesaurus.findMentions(readings);
+    const contentTerms = terms.filter(
+      (term) => !isFillerTerm(term) || mentions.some((mention) => mention.terms.includes(term)),
+    );
+    const mainTerms = contentTerms.length > 0 ? contentTerms : terms;
     return { terms, readings, mainTerms, familyNameTerms: [], mentions };
   }
 

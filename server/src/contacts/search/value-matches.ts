@@ -14,20 +14,30 @@ export interface ValueMatch {
   coverage: number;
 }
 
-/** Fillers and titles count in a value that is found anyway: "Dr. Huber", "Will Smith". */
-function findFillerHits(value: FieldValue, fillerTerms: Term[]): Hit[] {
+// A longer prefix is looked up in the index.
+const MAX_UNFINISHED_LENGTH = 3;
+
+/** Fillers, titles and an unfinished last word count in a value that is found anyway. */
+function findSecondaryHits(query: Query, value: FieldValue, queryTerms: Term[]): Hit[] {
   const hits: Hit[] = [];
-  for (const queryTerm of fillerTerms) {
+  for (const queryTerm of queryTerms) {
+    const mayBePrefix = value.field === 'name' || queryTerm === query.terms.at(-1);
     for (const valueTerm of value.analysis.terms) {
       const similarity = compareWords(queryTerm.word, valueTerm.word);
-      const prefixFactor = value.field === 'name' && comparePrefix(queryTerm.word, valueTerm.word);
-      const strength = similarity || STRENGTH.namePrefix * Number(prefixFactor);
+      const prefixFactor = mayBePrefix ? comparePrefix(queryTerm.word, valueTerm.word) : 0;
+      const strength = similarity || STRENGTH.namePrefix * prefixFactor;
       if (strength === 0) continue;
       const kind = similarity > 0 ? 'word' : 'fragment';
       hits.push({ kind, strength, queryTerms: [queryTerm], value, valueTerms: [valueTerm] });
     }
   }
   return hits;
+}
+
+function isUnfinishedTerm({ terms }: Query, term: Term): boolean {
+  return (
+    terms.length > 1 && term === terms.at(-1) && term.token.word.key.length <= MAX_UNFINISHED_LENGTH
+  );
 }
 
 function compareHits(left: Hit, right: Hit): number {
@@ -61,11 +71,13 @@ function computeCoverage({ analysis: { mainTerms } }: FieldValue, hits: Hit[]): 
 }
 
 export function groupHitsByValue(query: Query, allHits: Hit[]): ValueMatch[] {
-  const fillerTerms = query.terms.filter((term) => !query.searchTerms.includes(term));
+  const secondaryTerms = query.terms.filter(
+    (term) => !query.searchTerms.includes(term) || isUnfinishedTerm(query, term),
+  );
   const hitsByValue = new Map<FieldValue, Hit[]>();
   for (const hit of allHits) appendValue(hitsByValue, hit.value, hit);
   return [...hitsByValue].map(([value, searchHits]) => {
-    const valueHits = searchHits.concat(findFillerHits(value, fillerTerms));
+    const valueHits = searchHits.concat(findSecondaryHits(query, value, secondaryTerms));
     const hits = value.field === 'name' ? selectDisjointHits(valueHits) : valueHits;
     return { value, hits, coverage: computeCoverage(value, hits) };
   });

@@ -93,13 +93,13 @@ export class Thesaurus {
   }
 
   hasWord(word: Word): boolean {
-    return this.lexicon.findForms(word).length > 0;
+    return this.lexicon.findForms(word).some((entry) => this.compareForms(word, entry.word) > 0);
   }
 
-  /** Returns every language for a word that the thesaurus does not have. */
-  getLanguages({ key }: Word): readonly Language[] {
-    const languages = LANGUAGES.filter((language) => this.spellings[language].has(key));
-    return languages.length > 0 ? languages : LANGUAGES;
+  /** Inflects `indexed` in its own language, if known: "flower" is not a German form of "flow". */
+  compareForms(typed: Word, indexed: Word): number {
+    const languages = LANGUAGES.filter((language) => this.spellings[language].has(indexed.key));
+    return compareWords(typed, indexed, languages.length > 0 ? languages : LANGUAGES);
   }
 
   findMentions(readings: Reading[]): ConceptMention[] {
