@@ -50,6 +50,15 @@ function createChoiceType(
 
 export const textType: CellType = { blankValue: '', parseCell: parseText };
 
+export const postcodeType: CellType = {
+  ...textType,
+  parseCell(cell) {
+    const text = parseText(cell);
+    if (!/^\d+[.,]\d+$/.test(text)) return text;
+    throw new CellError(text, 'is formatted as a number. Format the column as text');
+  },
+};
+
 export const listType: CellType = {
   blankValue: [],
   parseCell: (cell) =>

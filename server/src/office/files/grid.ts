@@ -1,8 +1,10 @@
 import { unescapeFormula } from './formula-escape';
 import { classifyTitles, type Header } from './header';
-import { type Cell, FormulaErrorCell, isBlankCell, type Table, type TableRow } from './table';
+import { type Cell, CorruptCell, isBlankCell, type Table, type TableRow } from './table';
 
 const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|NULL|DIV\/0)!)$/;
+// Excel saves a number of twelve or more digits, such as a phone number, as 4.36641E+11.
+const ROUNDED_NUMBER = /^\d[.,]\d{1,5}E\+[12]\d$/;
 
 /** One row of a CSV file or a worksheet. */
 export interface GridRow {
@@ -13,7 +15,13 @@ export interface GridRow {
 function decodeCell(cell: Cell): Cell {
   if (typeof cell !== 'string') return cell;
   const text = cell.trim();
-  return FORMULA_ERROR.test(text) ? new FormulaErrorCell(text) : unescapeFormula(text);
+  if (FORMULA_ERROR.test(text)) {
+    return new CorruptCell(text, 'is the error value of a spreadsheet formula');
+  }
+  if (ROUNDED_NUMBER.test(text)) {
+    return new CorruptCell(text, 'has lost digits. Format the column as text and enter it again');
+  }
+  return unescapeFormula(text);
 }
 
 function isRepeatedHeader(cells: Cell[], { titles }: Header): boolean {

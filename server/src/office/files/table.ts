@@ -1,9 +1,12 @@
 /** CSV yields strings only; XLSX adds numbers, booleans and dates; JSON adds arrays and objects. */
 export type Cell = unknown;
 
-/** What a failed spreadsheet formula leaves in its cell, such as `#N/A`. */
-export class FormulaErrorCell {
-  constructor(readonly text: string) {}
+/** A cell whose value a spreadsheet has destroyed. `reason` continues a sentence about `text`. */
+export class CorruptCell {
+  constructor(
+    readonly text: string,
+    readonly reason: string,
+  ) {}
 }
 
 /** The titles under which a file may give each field, keyed by field name. */

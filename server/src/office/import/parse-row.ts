@@ -1,15 +1,13 @@
 import { CellError } from '../cells/cell-error';
 import type { CellContext, CellType } from '../cells/cell-types';
-import { type Cell, FormulaErrorCell, isBlankCell, type TableRow } from '../files/table';
+import { type Cell, CorruptCell, isBlankCell, type TableRow } from '../files/table';
 import type { Columns } from '../layouts/columns';
 import type { ImportContext } from '../layouts/file-layout';
 import type { FieldValues, ParsedRow } from './drafts';
 
 function parseCell(cell: Cell, type: CellType, context: CellContext): unknown {
   if (isBlankCell(cell)) return type.blankValue;
-  if (cell instanceof FormulaErrorCell) {
-    throw new CellError(cell.text, 'is the error value of a spreadsheet formula');
-  }
+  if (cell instanceof CorruptCell) throw new CellError(cell.text, cell.reason);
   return type.parseCell(cell, context);
 }
 

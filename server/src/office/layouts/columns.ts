@@ -8,6 +8,7 @@ import {
   instantType,
   listType,
   optionalBooleanType,
+  postcodeType,
   textType,
 } from '../cells/cell-types';
 
@@ -56,7 +57,7 @@ export const COLUMNS_BY_KIND: Record<RecordKind, Columns> = {
     ),
     trades: defineColumn('Trade, Branchen, Branche, Gewerbe', listType),
     street: defineColumn('Address, Straße, Adresse, Anschrift'),
-    postcode: defineColumn('Postal code, ZIP, ZIP code, PLZ, Postleitzahl'),
+    postcode: defineColumn('Postal code, ZIP, ZIP code, PLZ, Postleitzahl', postcodeType),
     town: defineColumn('City, Place, Ort, Stadt'),
     district: defineColumn('Bezirk, Kreis, Landkreis'),
     legalForm: defineColumn('Rechtsform'),

@@ -68,6 +68,15 @@ describe('businesses', () => {
     ]);
   });
 
+  it.each([
+    ['postcode', '4.020', 'is formatted as a number'],
+    ['phone', '4.36641E+11', 'has lost digits'],
+  ])('rejects a %s that a spreadsheet wrote as %s', async (field, cell, expectedReason) => {
+    const lines = [`id,name,town,${field}`, `a,Alder,Linz,${cell}`];
+    const { stderr } = await office.importLines('businesses', lines);
+    expect(stderr).toContain(`Row 2, column "${field}": "${cell}" ${expectedReason}`);
+  });
+
   it('keeps status and listed when their cells are empty', async () => {
     await office.importLines('businesses', [
       'id,name,town,status,listed',
