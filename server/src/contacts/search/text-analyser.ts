@@ -1,6 +1,6 @@
 import type { SynonymGroups } from '@chamberline/contract/search';
 import { splitCompound } from '../../search/compounds';
-import { isFillerTerm } from '../../search/filler-words';
+import { isFillerTerm, isFillerWord } from '../../search/filler-words';
 import { memoiseByText } from '../../search/memoise';
 import { type AnalysedText, analyseTokens, type Term } from '../../search/readings';
 import { type ConceptMention, Thesaurus } from '../../search/thesaurus/thesaurus';
