@@ -9,7 +9,8 @@ const PUBLIC_COLUMNS = `
 
 export interface BusinessPage {
   revision: string;
-  businesses: Business[];
+  /** A JSON object for each firm. */
+  businessesJson: string[];
 }
 
 export async function findListedBusiness(pool: Pool, id: string): Promise<Business | undefined> {
@@ -21,21 +22,31 @@ export async function findListedBusiness(pool: Pool, id: string): Promise<Busine
   return rows[0];
 }
 
+export async function readDirectoryRevision(pool: Pool): Promise<string> {
+  const { rows } = await pool.query<{ revision: string }>({
+    name: 'read-directory-revision',
+    text: "select revision from revisions where name = 'businesses'",
+  });
+  return rows[0]!.revision;
+}
+
 /** Reads the firms, in the order of `serialIds`, and the revision in one round trip. */
 export async function readBusinessPage(pool: Pool, serialIds: number[]): Promise<BusinessPage> {
-  const { rows } = await pool.query<BusinessPage>({
+  // The subquery around $1 hides the array's length, so that PostgreSQL reuses one plan.
+  const { rows } = await pool.query<{ revision: string; lines: string }>({
     name: 'read-business-page',
     text: `
-      select revision, array_to_json(array(
-        select firm from (
+      select revision, array_to_string(array(
+        select row_to_json(firm) from (
           select ${PUBLIC_COLUMNS} from businesses
-          where serial_id = any($1::integer[])
+          where serial_id = any((select $1::integer[])::integer[])
           order by array_position($1::integer[], serial_id)
         ) firm
-      )) as businesses
+      ), E'\\n') as lines
       from revisions where name = 'businesses'
     `,
     values: [serialIds],
   });
-  return rows[0]!;
+  const { revision, lines } = rows[0]!;
+  return { revision, businessesJson: lines.split('\n') };
 }

@@ -78,6 +78,14 @@ test('another instance applies new synonyms on its next read', async () => {
   expect((await searchFirms(query)).total).toBe(1);
 });
 
+test('a cached reply is not reused after a write', async () => {
+  await writer.putRecords('businesses', createJoiners(40));
+  expect(await searchFirms()).toEqual(await searchFirms());
+  await writer.requestAsOffice('DELETE', '/office/businesses/firm-39');
+
+  expect((await searchFirms()).total).toBe(39);
+});
+
 test('an instance reloads when the log no longer reaches back to its index', async () => {
   await searchFirms();
   await writer.putRecords('businesses', [createJoiner('a')]);
@@ -131,9 +139,9 @@ test('a search finishes although every attempt races with a write', async () => 
   const bakers = createJoiners(10).map((firm) => ({ ...firm, trades: ['Baker'] }));
   const directory = createRacingDirectory(() => writer.putRecords('businesses', [bakers.pop()]));
 
-  const { items } = await directory.searchBusinesses(businessQuerySchema.parse(JOINER_QUERY));
+  const body = await directory.searchBusinesses(businessQuerySchema.parse(JOINER_QUERY));
 
-  expect(items).toMatchObject([{ id: 'a' }]);
+  expect(JSON.parse(body).items).toMatchObject([{ id: 'a' }]);
 });
 
 test('a firm that moves away during a search is not returned', async () => {
@@ -144,7 +152,7 @@ test('a firm that moves away during a search is not returned', async () => {
     writer.putRecords('businesses', movedFirms.splice(0, 1)),
   );
 
-  const reply = await directory.searchBusinesses(businessQuerySchema.parse(JOINER_QUERY));
+  const body = await directory.searchBusinesses(businessQuerySchema.parse(JOINER_QUERY));
 
-  expect(reply).toMatchObject({ total: 1, items: [{ id: 'firm-2', town: 'Riverton' }] });
+  expect(JSON.parse(body)).toMatchObject({ total: 1, items: [{ id: 'firm-2', town: 'Riverton' }] });
 });

@@ -1,17 +1,39 @@
-import type { BusinessQuery, BusinessResultList } from '@chamberline/contract/businesses';
+import type { BusinessQuery } from '@chamberline/contract/businesses';
+import { PAGE_SIZE } from '@chamberline/contract/lists';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
-import { readBusinessPage } from './business-queries';
+import { readBusinessPage, readDirectoryRevision } from './business-queries';
 import { readChangedSerialIds } from './change-log';
 import { DirectoryIndex } from './search/directory-index';
-import { refreshIndex } from './search/refresh-index';
-import { searchIndex } from './search/search-index';
+import { loadIndex, updateIndex } from './search/refresh-index';
+import { type IndexResult, searchIndex } from './search/search-index';
+
+const MAX_CACHED_BYTES = 8 * 1024 * 1024;
+
+interface SearchReply {
+  revision: string;
+  total: number;
+  body: Buffer;
+}
+
+/** Splices PostgreSQL's JSON in, as parsing and serialising it takes longer than the search. */
+function serialiseResult({ hits, ...summary }: IndexResult, businessesJson: string[]): Buffer {
+  const items = hits.map(
+    ({ distanceKm }, rank) => `${businessesJson[rank]!.slice(0, -1)},"distanceKm":${distanceKm}}`,
+  );
+  return Buffer.from(`{"items":[${items.join(',')}],${JSON.stringify(summary).slice(1)}`);
+}
 
 /** Answers from an in-process index. A read includes every write that committed before it. */
 export class LiveDirectory {
   private index = new DirectoryIndex();
   private queuedRefresh: Promise<void> | null = null;
   private readonly runExclusively = pLimit(1);
+  private readonly repliesByQuery = new LRUCache<string, SearchReply>({
+    maxSize: MAX_CACHED_BYTES,
+    sizeCalculation: (reply) => reply.body.length,
+  });
 
   constructor(private readonly context: Pick<ServerContext, 'database' | 'pool'>) {}
 
@@ -19,24 +41,40 @@ export class LiveDirectory {
   requestRefresh(): Promise<void> {
     this.queuedRefresh ??= this.runExclusively(async () => {
       this.queuedRefresh = null;
-      this.index = await refreshIndex(this.context.database, this.index);
+      if (await updateIndex(this.context.database, this.index)) return;
+      // Frees the stale index before its replacement is allocated.
+      this.index = new DirectoryIndex();
+      this.index = await loadIndex(this.context.database);
     });
     return this.queuedRefresh;
   }
 
   async getCurrentIndex(): Promise<DirectoryIndex> {
-    const { revision } = await readBusinessPage(this.context.pool, []);
+    const revision = await readDirectoryRevision(this.context.pool);
     if (revision !== this.index.revision) await this.requestRefresh();
     return this.index;
   }
 
-  async searchBusinesses(query: BusinessQuery): Promise<BusinessResultList> {
+  /** Returns a BusinessResultList as JSON. */
+  async searchBusinesses(query: BusinessQuery): Promise<Buffer> {
+    const cacheKey = JSON.stringify(query);
+    const cachedReply = this.repliesByQuery.get(cacheKey);
+    if (cachedReply && cachedReply.revision === (await this.getCurrentIndex()).revision) {
+      return cachedReply.body;
+    }
+    const reply = await this.runSearch(query);
+    // Broad searches cost the most and are the fewest. A user's location is never kept.
+    if (reply.total > PAGE_SIZE && !query.near) this.repliesByQuery.set(cacheKey, reply);
+    return reply.body;
+  }
+
+  private async runSearch(query: BusinessQuery): Promise<SearchReply> {
     let hasRefreshed = false;
     while (true) {
       const { revision: indexRevision, lastChangeId } = this.index;
-      const { hits, ...summary } = searchIndex(this.index, query);
-      const serialIds = hits.map((hit) => hit.serialId);
-      const { revision, businesses } = await readBusinessPage(this.context.pool, serialIds);
+      const result = searchIndex(this.index, query);
+      const serialIds = result.hits.map((hit) => hit.serialId);
+      const { revision, businessesJson } = await readBusinessPage(this.context.pool, serialIds);
 
       // After a refresh, a newer write is concurrent with this request. It matters only if it
       // touched the page, so a stream of writes cannot starve the search.
@@ -44,8 +82,8 @@ export class LiveDirectory {
         revision === indexRevision ||
         (hasRefreshed && (await this.areUnchangedSince(lastChangeId, serialIds)));
       if (isConsistent) {
-        const items = hits.map(({ distanceKm }, rank) => ({ ...businesses[rank]!, distanceKm }));
-        return { items, ...summary };
+        const body = serialiseResult(result, businessesJson);
+        return { revision: indexRevision, total: result.total, body };
       }
       await this.requestRefresh();
       hasRefreshed = true;

@@ -1,9 +1,12 @@
+import { businessResultListSchema } from '@chamberline/contract/businesses';
 import { startTestServer } from '@chamberline/test/server/test-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 const RIVERTON = { postcode: '4100', town: 'Riverton', district: 'Riverton City' };
 const MILLBROOK = { postcode: '4210', town: 'Millbrook', district: 'North Hills' };
 const JOINER = { trades: ['Joiner'], legalForm: 'Sole trader', ...RIVERTON };
+
+const MARKUP_NAME = 'Elbe "}\\n\t<b>\u2028😀';
 
 const FIRMS = [
   { ...JOINER, id: 'zeller', name: 'Zeller', website: 'www.zeller.example', lat: 48.3, lng: 14.3 },
@@ -12,7 +15,7 @@ const FIRMS = [
   { ...JOINER, id: 'unlisted', name: 'Unlisted', website: 'unlisted.example', listed: false },
   { ...JOINER, ...MILLBROOK, id: 'mill', name: 'Mill', website: 'mill.example' },
   { ...RIVERTON, id: 'baker', name: 'Crumb', trades: ['Baker'], website: 'crumb.example' },
-  { id: 'dresden', name: 'Elbe', trades: ['Baker'], postcode: '01097', town: 'Dresden' },
+  { id: 'dresden', name: MARKUP_NAME, trades: ['Baker'], postcode: '01097', town: 'Dresden' },
   { id: 'hidden', name: 'Hidden', trades: ['Falconer'], town: 'Farfield', listed: false },
   ...Array.from({ length: 31 }, (_value, index) => ({
     id: `branch-${String(index).padStart(2, '0')}`,
@@ -93,6 +96,19 @@ describe('GET /businesses', () => {
     const { items } = await getJson('/businesses?trade=baker&place=01097');
 
     expect(items).toMatchObject([{ id: 'dresden', postcode: '01097' }]);
+  });
+
+  test('answers with exactly the fields of the contract', async () => {
+    const reply = await getJson('/businesses?trade=joiner&near=48.3,14.3');
+
+    expect(reply.items).toHaveLength(4);
+    expect(businessResultListSchema.parse(reply)).toEqual(reply);
+  });
+
+  test('returns a name with quotes and markup unchanged', async () => {
+    const { items } = await getJson('/businesses?trade=baker&place=Dresden');
+
+    expect(items).toMatchObject([{ name: MARKUP_NAME }]);
   });
 
   test('pages 31 firms of one name by id', async () => {

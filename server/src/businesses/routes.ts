@@ -6,6 +6,7 @@ import {
   suggestionQuerySchema,
 } from '@chamberline/contract/businesses';
 import { recordIdParamsSchema } from '@chamberline/contract/fields';
+import type { FastifyReply } from 'fastify';
 import type { App, ServerContext } from '../context';
 import { NotFoundError } from '../http/api-error';
 import { findListedBusiness } from './business-queries';
@@ -15,6 +16,11 @@ const SUGGESTION_SCHEMA = {
   querystring: suggestionQuerySchema,
   response: { 200: suggestionListSchema },
 };
+
+/** Sends JSON that is serialised already, so the route's schema only documents it. */
+function sendJson(reply: FastifyReply, body: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(body);
+}
 
 export function registerBusinessRoutes(app: App, context: ServerContext): void {
   const directory = new LiveDirectory(context);
@@ -28,7 +34,7 @@ export function registerBusinessRoutes(app: App, context: ServerContext): void {
   app.get(
     '/businesses',
     { schema: { querystring: businessQuerySchema, response: { 200: businessResultListSchema } } },
-    (request) => directory.searchBusinesses(request.query),
+    async (request, reply) => sendJson(reply, await directory.searchBusinesses(request.query)),
   );
 
   app.get(

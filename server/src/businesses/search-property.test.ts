@@ -139,8 +139,9 @@ test('results, totals and facets equal a brute-force filter after random writes'
       const freshDirectory = new LiveDirectory(server.context);
       for (const query of queries) {
         const expected = searchByBruteForce([...firmsById.values()], query);
-        expect(await updatedDirectory.searchBusinesses(query)).toMatchObject(expected);
-        expect(await freshDirectory.searchBusinesses(query)).toMatchObject(expected);
+        for (const directory of [updatedDirectory, freshDirectory]) {
+          expect(JSON.parse(await directory.searchBusinesses(query))).toMatchObject(expected);
+        }
       }
     },
   );

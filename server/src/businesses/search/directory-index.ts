@@ -3,7 +3,15 @@ import { TradeMatcher } from '../matching/trade-matcher';
 import type { Place, Trade } from '../matching/vocabulary';
 import { Dictionary } from './dictionary';
 import { convertToPoint } from './distance';
-import { type Entry, EntryTable, HAS_COORDINATES, HAS_EMAIL, HAS_WEBSITE } from './entry-table';
+import {
+  type Entry,
+  EntryTable,
+  HAS_COORDINATES,
+  HAS_EMAIL,
+  HAS_WEBSITE,
+  IS_FIRST_OF_FIRM,
+  LEGAL_FORM_SHIFT,
+} from './entry-table';
 import { PostingLists } from './posting-lists';
 
 /** No stored field contains a line break. */
@@ -33,8 +41,8 @@ export class DirectoryIndex {
   lastChangeId: string | null = null;
 
   readonly entries = new EntryTable();
-  readonly tradePostings = new PostingLists();
-  readonly placePostings = new PostingLists();
+  readonly tradePostings = new PostingLists('tradeId');
+  readonly placePostings = new PostingLists('placeId', IS_FIRST_OF_FIRM);
   readonly tradeMatcher = new TradeMatcher();
   readonly placeMatcher = new PlaceMatcher();
 
@@ -54,14 +62,11 @@ export class DirectoryIndex {
     return place;
   });
 
-  /** Fills an empty index from batches of firms in name order. */
-  async loadFirms(batches: AsyncIterable<IndexedFirm[]>): Promise<void> {
-    for await (const firms of batches) {
-      for (const firm of firms) {
-        for (const entry of this.createEntries(firm)) this.entries.appendEntry(entry);
-      }
+  /** `firms` continue the name order. Call `rebuildPostings` after the last batch. */
+  appendFirms(firms: IndexedFirm[]): void {
+    for (const firm of firms) {
+      for (const entry of this.createEntries(firm)) this.entries.appendEntry(entry);
     }
-    this.rebuildPostings();
   }
 
   /** `listedFirms` are those of `serialIds` that are listed now, in name order. */
@@ -80,35 +85,27 @@ export class DirectoryIndex {
     this.rebuildPostings();
   }
 
+  rebuildPostings(): void {
+    const { entries, trades, tradePostings, places, placePostings } = this;
+    tradePostings.rebuildLists(entries, trades.values.length);
+    placePostings.rebuildLists(entries, places.values.length);
+    for (const trade of trades.values) trade.firmCount = tradePostings.countPostings(trade.id);
+    for (const place of places.values) place.firmCount = placePostings.countPostings(place.id);
+  }
+
   private createEntries(firm: IndexedFirm): Entry[] {
     const { serialId, lat, lng } = firm;
     const placeId = this.places.getOrCreateId(firm.place);
-    const legalFormId = this.legalForms.getOrCreateId(firm.legalForm);
-    const flags =
+    const firmAttributes =
+      (this.legalForms.getOrCreateId(firm.legalForm) << LEGAL_FORM_SHIFT) |
       (firm.hasWebsite ? HAS_WEBSITE : 0) |
       (firm.hasEmail ? HAS_EMAIL : 0) |
       (lat === null ? 0 : HAS_COORDINATES);
     const { x, y, z } = convertToPoint({ lat: lat ?? 0, lng: lng ?? 0 });
-    return [...new Set(firm.trades.split(FIELD_SEPARATOR))].map((trade) => {
+    return [...new Set(firm.trades.split(FIELD_SEPARATOR))].map((trade, index) => {
       const tradeId = this.trades.getOrCreateId(trade);
-      return { serialId, tradeId, placeId, legalFormId, flags, x, y, z };
+      const attributes = firmAttributes | (index === 0 ? IS_FIRST_OF_FIRM : 0);
+      return { serialId, tradeId, placeId, attributes, x, y, z };
     });
-  }
-
-  private rebuildPostings(): void {
-    const { columns, length } = this.entries;
-    this.tradePostings.rebuildLists(columns.tradeId, length, this.trades.values.length);
-    this.placePostings.rebuildLists(columns.placeId, length, this.places.values.length);
-
-    const { serialId, placeId } = columns;
-    const firmCounts = new Int32Array(this.places.values.length);
-    for (let position = 0; position < length; position += 1) {
-      const isFirstOfFirm = position === 0 || serialId[position] !== serialId[position - 1];
-      if (isFirstOfFirm) firmCounts[placeId[position]!]! += 1;
-    }
-    for (const place of this.places.values) place.firmCount = firmCounts[place.id]!;
-    for (const trade of this.trades.values) {
-      trade.firmCount = this.tradePostings.countPositions([trade.id]);
-    }
   }
 }

@@ -1,7 +1,6 @@
 import type { Coordinates } from '@chamberline/contract/businesses';
-import { PAGE_SIZE } from '@chamberline/contract/lists';
-import quickselect from 'quickselect';
 import { type Entry, type EntryTable, HAS_COORDINATES } from './entry-table';
+import { selectPage } from './select-page';
 
 type Point = Pick<Entry, 'x' | 'y' | 'z'>;
 
@@ -36,7 +35,7 @@ function computeSquaredChords(
   positions: Int32Array,
   origin: Point,
 ): Float64Array {
-  const { flags, x, y, z } = entries.columns;
+  const { attributes, x, y, z } = entries.columns;
   const squaredChords = new Float64Array(positions.length);
   for (let index = 0; index < positions.length; index += 1) {
     const position = positions[index]!;
@@ -44,31 +43,25 @@ function computeSquaredChords(
     const deltaY = y[position]! - origin.y;
     const deltaZ = z[position]! - origin.z;
     squaredChords[index] =
-      flags[position]! & HAS_COORDINATES
+      attributes[position]! & HAS_COORDINATES
         ? deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ
         : Number.MAX_VALUE;
   }
   return squaredChords;
 }
 
-/** Returns one page of `positions`, nearest first. Equal distances keep their order. */
+/** Returns one page of `positions`, nearest first. Equal distances are in name order. */
 export function selectNearestPage(
   entries: EntryTable,
   positions: Int32Array,
   origin: Coordinates,
-  offset: number,
+  page: number,
 ): RankedEntry[] {
-  const end = Math.min(offset + PAGE_SIZE, positions.length);
-  if (offset >= end) return [];
   const squaredChords = computeSquaredChords(entries, positions, convertToPoint(origin));
+  const indexes = positions.map((_position, index) => index);
   const compareIndexes = (left: number, right: number): number =>
-    squaredChords[left]! - squaredChords[right]! || left - right;
-
-  // quickselect only reads and writes by index, which a typed array supports.
-  const indexes = positions.map((_position, index) => index) as unknown as number[];
-  quickselect(indexes, end - 1, 0, indexes.length - 1, compareIndexes);
-  quickselect(indexes, offset, 0, end - 1, compareIndexes);
-  return [...indexes.slice(offset, end)].sort(compareIndexes).map((index) => ({
+    squaredChords[left]! - squaredChords[right]! || positions[left]! - positions[right]!;
+  return selectPage(indexes, page, compareIndexes).map((index) => ({
     position: positions[index]!,
     distanceKm: convertToKilometres(squaredChords[index]!),
   }));

@@ -1,14 +1,16 @@
 export const HAS_WEBSITE = 1;
 export const HAS_EMAIL = 2;
 export const HAS_COORDINATES = 4;
+export const IS_FIRST_OF_FIRM = 8;
+export const LEGAL_FORM_SHIFT = 4;
 
 /** One trade of one listed firm. A firm without trades has one entry, for the empty trade. */
 export interface Entry {
   serialId: number;
   tradeId: number;
   placeId: number;
-  legalFormId: number;
-  flags: number;
+  /** The flags above in the low bits, and the legal form's id in the others. */
+  attributes: number;
   x: number;
   y: number;
   z: number;
@@ -24,8 +26,7 @@ function createColumns(capacity: number): Columns {
     serialId: new Int32Array(capacity),
     tradeId: new Int32Array(capacity),
     placeId: new Int32Array(capacity),
-    legalFormId: new Int32Array(capacity),
-    flags: new Int32Array(capacity),
+    attributes: new Int32Array(capacity),
     x: new Int32Array(capacity),
     y: new Int32Array(capacity),
     z: new Int32Array(capacity),
@@ -37,8 +38,12 @@ export class EntryTable {
   length = 0;
   columns = createColumns(0);
 
+  get capacity(): number {
+    return this.columns.serialId.length;
+  }
+
   reserveCapacity(entryCount: number): void {
-    if (entryCount <= this.columns.serialId.length) return;
+    if (entryCount <= this.capacity) return;
     const columns = createColumns(Math.ceil(entryCount * GROWTH_FACTOR));
     for (const name of Object.keys(columns) as (keyof Entry)[]) {
       columns[name].set(this.columns[name]);
@@ -92,8 +97,7 @@ export class EntryTable {
     columns.serialId[position] = entry.serialId;
     columns.tradeId[position] = entry.tradeId;
     columns.placeId[position] = entry.placeId;
-    columns.legalFormId[position] = entry.legalFormId;
-    columns.flags[position] = entry.flags;
+    columns.attributes[position] = entry.attributes;
     columns.x[position] = entry.x;
     columns.y[position] = entry.y;
     columns.z[position] = entry.z;

@@ -1,55 +1,62 @@
-const BITS_PER_WORD = 32;
+import type { EntryTable } from './entry-table';
 
-/** An inverted index of one column: the ascending positions at which each id occurs. */
+// A posting repeats the fields that filters test, so that a scan reads memory in sequence.
+export const POSITION_FIELD = 0;
+export const PLACE_ID_FIELD = 1;
+export const ATTRIBUTES_FIELD = 2;
+export const POSTING_LENGTH = 3;
+
+/** An inverted index of one column, over the entries that have `requiredFlags`. */
 export class PostingLists {
-  /** The list of an id is `positions` from `offsets[id]` up to `offsets[id + 1]`. */
-  private offsets = new Int32Array(1);
-  private positions = new Int32Array(0);
-  private bitset = new Int32Array(0);
+  /** The list of an id is `postings` from `offsets[id]` up to `offsets[id + 1]`. */
+  offsets: Int32Array = new Int32Array(1);
+  postings = new Int32Array(0);
 
-  /** Runs a counting sort on the first `entryCount` ids of `column`, all below `idCount`. */
-  rebuildLists(column: Int32Array, entryCount: number, idCount: number): void {
-    if (this.positions.length !== column.length) {
-      this.positions = new Int32Array(column.length);
-      this.bitset = new Int32Array(Math.ceil(column.length / BITS_PER_WORD));
-    }
-    const { positions } = this;
+  constructor(
+    private readonly columnName: 'tradeId' | 'placeId',
+    private readonly requiredFlags = 0,
+  ) {}
+
+  countPostings(id: number): number {
+    return (this.offsets[id + 1]! - this.offsets[id]!) / POSTING_LENGTH;
+  }
+
+  /** A counting sort of the entries by the column, whose ids are below `idCount`. */
+  rebuildLists(entries: EntryTable, idCount: number): void {
+    const ids = entries.columns[this.columnName].subarray(0, entries.length);
+    const capacity = entries.capacity * POSTING_LENGTH;
+    if (this.postings.length < capacity) this.postings = new Int32Array(capacity);
+
     const offsets = new Int32Array(idCount + 1);
-    for (let position = 0; position < entryCount; position += 1) offsets[column[position]!]! += 1;
-    for (let id = 1; id <= idCount; id += 1) offsets[id]! += offsets[id - 1]!;
-    for (let position = entryCount - 1; position >= 0; position -= 1) {
-      const id = column[position]!;
-      offsets[id]! -= 1;
-      positions[offsets[id]!] = position;
-    }
+    this.countEntries(ids, entries, idCount).forEach((count, id) => {
+      offsets[id + 1] = offsets[id]! + count * POSTING_LENGTH;
+    });
     this.offsets = offsets;
+    this.writePostings(ids, entries);
   }
 
-  countPositions(ids: number[]): number {
-    return ids.reduce((count, id) => count + this.offsets[id + 1]! - this.offsets[id]!, 0);
+  private countEntries(ids: Int32Array, entries: EntryTable, idCount: number): Int32Array {
+    const { requiredFlags } = this;
+    const { attributes } = entries.columns;
+    const counts = new Int32Array(idCount);
+    for (let position = 0; position < ids.length; position += 1) {
+      if ((attributes[position]! & requiredFlags) === requiredFlags) counts[ids[position]!]! += 1;
+    }
+    return counts;
   }
 
-  /** Returns the ascending positions of the distinct `ids`, in an array that the caller owns. */
-  mergePositions(ids: number[]): Int32Array {
-    const { offsets, positions, bitset } = this;
-    if (ids.length === 1) return positions.slice(offsets[ids[0]!], offsets[ids[0]! + 1]);
-
-    bitset.fill(0);
-    for (const id of ids) {
-      for (let offset = offsets[id]!; offset < offsets[id + 1]!; offset += 1) {
-        const position = positions[offset]!;
-        bitset[Math.floor(position / BITS_PER_WORD)]! |= 1 << (position % BITS_PER_WORD);
-      }
+  private writePostings(ids: Int32Array, entries: EntryTable): void {
+    const { postings, requiredFlags } = this;
+    const { placeId, attributes } = entries.columns;
+    const nextOffsets = this.offsets.slice();
+    for (let position = 0; position < ids.length; position += 1) {
+      if ((attributes[position]! & requiredFlags) !== requiredFlags) continue;
+      const id = ids[position]!;
+      const offset = nextOffsets[id]!;
+      nextOffsets[id] = offset + POSTING_LENGTH;
+      postings[offset + POSITION_FIELD] = position;
+      postings[offset + PLACE_ID_FIELD] = placeId[position]!;
+      postings[offset + ATTRIBUTES_FIELD] = attributes[position]!;
     }
-    const merged = new Int32Array(this.countPositions(ids));
-    let mergedCount = 0;
-    for (let wordIndex = 0; wordIndex < bitset.length; wordIndex += 1) {
-      for (let word = bitset[wordIndex]!; word !== 0; word &= word - 1) {
-        const lowestBitIndex = BITS_PER_WORD - 1 - Math.clz32(word & -word);
-        merged[mergedCount] = wordIndex * BITS_PER_WORD + lowestBitIndex;
-        mergedCount += 1;
-      }
-    }
-    return merged;
   }
 }

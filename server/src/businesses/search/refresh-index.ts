@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+import type { SynonymGroups } from '@chamberline/contract/search';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection';
 import { readSynonymGroups } from '../../search/synonym-store';
@@ -9,7 +11,7 @@ import {
   type IndexedFirm,
 } from './directory-index';
 
-const LOAD_BATCH_SIZE = 2000;
+const LOAD_BATCH_SIZE = 1000;
 
 const INDEXED_COLUMNS = sql`
   serial_id,
@@ -22,29 +24,62 @@ const INDEXED_COLUMNS = sql`
   lng
 `;
 
-async function* streamListedFirms(snapshot: DatabaseTransaction): AsyncIterable<IndexedFirm[]> {
-  await sql`
-    declare listed_firms no scroll cursor for
-    select ${INDEXED_COLUMNS} from businesses where listed order by sort_key, id
-  `.execute(snapshot);
-  const fetchBatch = sql<IndexedFirm>`fetch ${sql.lit(LOAD_BATCH_SIZE)} from listed_firms`;
-  while (true) {
-    const { rows } = await fetchBatch.execute(snapshot);
-    if (rows.length === 0) return;
-    yield rows;
-  }
+interface IndexState {
+  revision: string;
+  lastChangeId: string | null;
+  synonymGroups: SynonymGroups;
 }
 
-async function loadIndex(snapshot: DatabaseTransaction): Promise<DirectoryIndex> {
+function withSnapshot<Result>(
+  database: Database,
+  runQueries: (snapshot: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().setIsolationLevel('repeatable read').execute(runQueries);
+}
+
+async function readState(snapshot: DatabaseTransaction): Promise<IndexState> {
+  const { revision } = await snapshot
+    .selectFrom('revisions')
+    .select('revision')
+    .where('name', '=', 'businesses')
+    .executeTakeFirstOrThrow();
+  return {
+    revision,
+    lastChangeId: await readLastChangeId(snapshot),
+    synonymGroups: await readSynonymGroups(snapshot, 'trades'),
+  };
+}
+
+function applyState(index: DirectoryIndex, state: IndexState): void {
+  index.tradeMatcher.setChamberSynonyms(state.synonymGroups);
+  index.lastChangeId = state.lastChangeId;
+  index.revision = state.revision;
+}
+
+async function appendListedFirms(
+  snapshot: DatabaseTransaction,
+  index: DirectoryIndex,
+): Promise<void> {
   const { entryCount } = await snapshot
     .selectFrom('businesses')
     .select(sql<number>`coalesce(sum(greatest(cardinality(trades), 1)), 0)`.as('entryCount'))
     .where('listed', '=', true)
     .executeTakeFirstOrThrow();
-  const index = new DirectoryIndex();
   index.entries.reserveCapacity(entryCount);
-  await index.loadFirms(streamListedFirms(snapshot));
-  return index;
+
+  await sql`
+    declare listed_firms no scroll cursor for
+    select ${INDEXED_COLUMNS} from businesses where listed order by sort_key, id
+  `.execute(snapshot);
+  const fetchBatch = sql<IndexedFirm>`fetch ${sql.lit(LOAD_BATCH_SIZE)} from listed_firms`;
+  let batch = await fetchBatch.execute(snapshot);
+  while (batch.rows.length > 0) {
+    // PostgreSQL reads the next batch while this one is indexed.
+    [batch] = await Promise.all([
+      fetchBatch.execute(snapshot),
+      setImmediate(batch.rows).then((firms) => index.appendFirms(firms)),
+    ]);
+  }
 }
 
 async function readChangedFirms(
@@ -65,31 +100,28 @@ async function readChangedFirms(
   return rows;
 }
 
-/** Returns an index of the current revision: `staleIndex` updated in place, or a new one. */
-export function refreshIndex(
-  database: Database,
-  staleIndex: DirectoryIndex,
-): Promise<DirectoryIndex> {
-  const transaction = database.transaction().setIsolationLevel('repeatable read');
-  return transaction.execute(async (snapshot) => {
-    const { revision } = await snapshot
-      .selectFrom('revisions')
-      .select('revision')
-      .where('name', '=', 'businesses')
-      .executeTakeFirstOrThrow();
-    if (revision === staleIndex.revision) return staleIndex;
+export function loadIndex(database: Database): Promise<DirectoryIndex> {
+  return withSnapshot(database, async (snapshot) => {
+    const index = new DirectoryIndex();
+    await appendListedFirms(snapshot, index);
+    index.rebuildPostings();
+    applyState(index, await readState(snapshot));
+    return index;
+  });
+}
 
-    const synonymGroups = await readSynonymGroups(snapshot, 'trades');
-    const lastChangeId = await readLastChangeId(snapshot);
-    const serialIds = await readChangedSerialIds(snapshot, staleIndex.lastChangeId);
-    const index = serialIds ? staleIndex : await loadIndex(snapshot);
-    const changedFirms = serialIds ? await readChangedFirms(snapshot, serialIds) : [];
+/** Brings `index` to the current revision. Returns false when the change log cannot do that. */
+export function updateIndex(database: Database, index: DirectoryIndex): Promise<boolean> {
+  return withSnapshot(database, async (snapshot) => {
+    const state = await readState(snapshot);
+    if (state.revision === index.revision) return true;
+    const serialIds = await readChangedSerialIds(snapshot, index.lastChangeId);
+    if (!serialIds) return false;
+    const changedFirms = await readChangedFirms(snapshot, serialIds);
 
     // Nothing is awaited from here on, so no search sees a partial update.
-    if (serialIds) index.replaceFirms(serialIds, changedFirms);
-    index.tradeMatcher.setChamberSynonyms(synonymGroups);
-    index.lastChangeId = lastChangeId;
-    index.revision = revision;
-    return index;
+    index.replaceFirms(serialIds, changedFirms);
+    applyState(index, state);
+    return true;
   });
 }

@@ -1,16 +1,17 @@
 import type { BusinessQuery, BusinessResultList } from '@chamberline/contract/businesses';
-import { getPageOffset, PAGE_SIZE } from '@chamberline/contract/lists';
+import { PAGE_SIZE } from '@chamberline/contract/lists';
 import type { Place } from '../matching/vocabulary';
 import type { DirectoryIndex } from './directory-index';
 import { type RankedEntry, selectNearestPage } from './distance';
 import { filterFirms, listFacetCounts } from './filter-firms';
+import { selectPage } from './select-page';
 
 export interface IndexResult extends Omit<BusinessResultList, 'items'> {
   hits: { serialId: number; distanceKm: number | null }[];
 }
 
-function selectPageByName(positions: Int32Array, offset: number): RankedEntry[] {
-  const pagePositions = [...positions.subarray(offset, offset + PAGE_SIZE)];
+function selectPageByName(positions: Int32Array, page: number): RankedEntry[] {
+  const pagePositions = selectPage(positions, page, (left, right) => left - right);
   return pagePositions.map((position) => ({ position, distanceKm: null }));
 }
 
@@ -21,17 +22,20 @@ function listDistricts(index: DirectoryIndex, places: Place[]): string[] {
 }
 
 export function searchIndex(index: DirectoryIndex, query: BusinessQuery): IndexResult {
-  const { trade, place, near, page, ...filters } = query;
+  const { trade, place, district, legalForm, hasWebsite, hasEmail, near, page } = query;
   const tradeMatch = trade ? index.tradeMatcher.matchTrades(trade) : null;
   const placeMatch = place ? index.placeMatcher.matchPlaces(place) : null;
   const { positions, facets } = filterFirms(index, {
     tradeIds: tradeMatch && tradeMatch.items.map(({ id }) => id),
     placeIds: placeMatch && placeMatch.items.map(({ id }) => id),
-    ...filters,
+    district,
+    legalForm,
+    hasWebsite,
+    hasEmail,
   });
   const rankedEntries = near
-    ? selectNearestPage(index.entries, positions, near, getPageOffset(page))
-    : selectPageByName(positions, getPageOffset(page));
+    ? selectNearestPage(index.entries, positions, near, page)
+    : selectPageByName(positions, page);
   return {
     hits: rankedEntries.map(({ position, distanceKm }) => ({
       serialId: index.entries.columns.serialId[position]!,
