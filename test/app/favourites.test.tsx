@@ -7,7 +7,7 @@ import { device } from './support/device';
 
 async function starContact() {
   await launchApp('/contacts/anna');
-  await pressControl('Add Dr. Anna Müller to favourites');
+  await pressControl('Add Dr. Anna Müller as favourite');
 }
 
 async function reopenContact(behaviour) {
@@ -49,9 +49,9 @@ test.each([
 test('a failed write is reported, and the star stays off', async () => {
   await launchApp('/contacts/anna');
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
-  await pressControl('Add Dr. Anna Müller to favourites');
+  await pressControl('Add Dr. Anna Müller as favourite');
   expect(screen.getByText('That did not work. Please try again.')).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: 'Add Dr. Anna Müller to favourites' }),
+    screen.getByRole('button', { name: 'Add Dr. Anna Müller as favourite' }),
   ).toBeOnTheScreen();
 });

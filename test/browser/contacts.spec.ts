@@ -32,12 +32,10 @@ test("from Home, typing a topic and tapping the phone icon dials the expert's nu
 });
 
 test('the mail icon opens the composer with the address', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.open = (url) => void (document.title = String(url));
-  });
+  const externalUrls = await recordExternalUrls(page);
   await page.goto('/contacts/helen-whitaker');
   await getButton(page, 'E-mail Helen Whitaker').click();
-  await expect(page).toHaveTitle('mailto:helen.whitaker@riverton-chamber.example');
+  await expect.poll(() => externalUrls).toEqual(['mailto:helen.whitaker@riverton-chamber.example']);
 });
 
 test('acceptance check 3: a browser, which has no contacts permission, gets the vCard', async ({

@@ -5,7 +5,7 @@ const EMPTY_STATE = 'Star an expert to keep them here.';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/contacts/helen-whitaker');
-  await getButton(page, 'Add Helen Whitaker to favourites').click();
+  await getButton(page, 'Add Helen Whitaker as favourite').click();
 });
 
 test('acceptance check 2: favourite a contact offline', async ({ page, context }) => {
@@ -26,7 +26,7 @@ test('a swipe removes a favourite', async ({ page }) => {
 
 test('Undo restores a favourite that the star removed', async ({ page }) => {
   await openTab(page, 'Favourites');
-  await getButton(page, 'Remove Helen Whitaker from favourites').click();
+  await getButton(page, 'Remove Helen Whitaker as favourite').click();
   await expect(getText(page, EMPTY_STATE)).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Call Helen Whitaker')).toBeVisible();

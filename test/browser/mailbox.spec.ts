@@ -32,7 +32,7 @@ test('acceptance check 12: sign-out', async ({ page, server }) => {
   const readStorage = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   await startChamberThread(server, SUBJECT, 'Hello');
   await page.goto('/contacts/helen-whitaker');
-  await getButton(page, 'Add Helen Whitaker to favourites').click();
+  await getButton(page, 'Add Helen Whitaker as favourite').click();
   await openTab(page, 'Mailbox');
   await signIn(page, server);
   await expect.poll(readStorage).toContain(SUBJECT);

@@ -159,8 +159,8 @@ export const de: typeof en = {
   },
   favourites: {
     toggle: 'Favorit',
-    addNamed: '{{name}} zu Favoriten hinzufügen',
-    removeNamed: '{{name}} aus Favoriten entfernen',
+    addNamed: '{{name}} als Favorit hinzufügen',
+    removeNamed: '{{name}} als Favorit entfernen',
     remove: 'Aus Favoriten entfernen',
     removed: '{{name}} entfernt',
     noLongerListed: 'Nicht mehr im Verzeichnis',

@@ -155,8 +155,8 @@ export const en = {
   },
   favourites: {
     toggle: 'Favourite',
-    addNamed: 'Add {{name}} to favourites',
-    removeNamed: 'Remove {{name}} from favourites',
+    addNamed: 'Add {{name}} as favourite',
+    removeNamed: 'Remove {{name}} as favourite',
     remove: 'Remove from favourites',
     removed: '{{name}} removed',
     noLongerListed: 'No longer listed',

@@ -102,9 +102,9 @@ async function visitBusinesses({ page, texts, inspectScreen }: Tour) {
   await getText(page, texts.businesses.emptyTitle).waitFor();
   await inspectScreen('no-result');
   await place.fill('Riverton');
-  await getText(page, 'Abbott Joinery').waitFor();
+  await getText(page, 'Abbott Woodwork').waitFor();
   await inspectScreen('results');
-  await getText(page, 'Abbott Joinery').click();
+  await getText(page, 'Abbott Woodwork').click();
   await getText(page, texts.businesses.address).waitFor();
   await inspectScreen('detail');
 }

@@ -1,7 +1,14 @@
 import type { ListPage } from '@chamberline/contract/lists';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type FlatListProps, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  Keyboard,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Button, Column } from '@/components/ui';
 import type { PagedQuery } from '@/lib/query/paged-query';
 import { space } from '@/theme';
@@ -22,6 +29,23 @@ export function LoadMoreButton({ query }: { query: AnyPagedQuery }): ReactNode {
       isBusy={query.isFetchingNextPage}
       onPress={query.fetchNextPage}
     />
+  );
+}
+
+/** A browser measures the cells of a covered screen as empty, which would lose the scroll offset. */
+function ListCell({
+  onLayout,
+  onFocusCapture,
+  style,
+  children,
+}: CellRendererProps<unknown>): ReactNode {
+  return (
+    <View
+      {...{ style, onFocusCapture }}
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -66,6 +90,7 @@ export function CardList<Item>({
       ref={listRef}
       data={items}
       renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListEmptyComponent={
         <Column gap="section" style={styles.card}>

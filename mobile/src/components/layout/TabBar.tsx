@@ -42,13 +42,6 @@ function Tab({ label, icon: TabIcon, isActive, unreadCount, onPress }: TabProps)
     >
       <View style={[styles.pill, isActive && styles.activePill]}>
         <TabIcon size={22} color={color} strokeWidth={isActive ? 2.3 : 1.8} />
-        {unreadCount > 0 && (
-          <View style={styles.badge}>
-            <Text variant="micro" color="onAccent" isCentred allowFontScaling={false}>
-              {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant="micro"
@@ -59,6 +52,13 @@ function Tab({ label, icon: TabIcon, isActive, unreadCount, onPress }: TabProps)
       >
         {label}
       </Text>
+      {unreadCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="micro" color="onAccent" isCentred allowFontScaling={false}>
+            {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -111,8 +111,9 @@ const useStyles = createStylesHook((colors) => ({
   activePill: { backgroundColor: colors.tint },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 2,
+    top: 5,
+    left: '50%',
+    marginLeft: 6,
     minWidth: 18,
     paddingVertical: 2,
     paddingHorizontal: space.xs,
