@@ -3,9 +3,11 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import manifest from '../../package.json' with { type: 'json' };
 import { findFreePort, TEST_ENVIRONMENT } from './test-environment';
 
 const SERVER_ENTRY = resolve(import.meta.dirname, '../../server/dist/main.js');
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const START_TIMEOUT_MS = 50_000;
 
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
@@ -14,7 +16,7 @@ export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>
 export async function startProductionServer(environment: Record<string, string>) {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [SERVER_ENTRY], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, SERVER_ENTRY], {
     // Outside the checkout, so that a developer's .env is not loaded.
     cwd: tmpdir(),
     env: { ...TEST_ENVIRONMENT, PORT: port, PUBLIC_URL: url, ...environment },
