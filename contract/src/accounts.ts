@@ -14,7 +14,6 @@ export const userSchema = z.object({
   pushEnabled: z.boolean(),
   createdAt: instantSchema,
 });
-export type User = z.infer<typeof userSchema>;
 
 export const membershipSchema = z.object({
   userId: z.string(),

@@ -24,6 +24,8 @@ import { recordSheetsModule } from './record-sheets/module';
 import { synonymsModule } from './search/synonym-routes';
 import type { Settings } from './settings';
 
+const DATABASE_SOCKET_TIMEOUT_MS = 120_000;
+
 const MODULES: ServerModule[] = [
   chamberModule,
   contactsModule,
@@ -60,7 +62,10 @@ export async function buildApp(
 
   const logger = app.log;
   const logBackgroundError = (error: Error): void => logger.error({ err: error }, 'Database error');
-  const { database, pool } = connectDatabase(settings.DATABASE_URL, logBackgroundError);
+  const { database, pool } = connectDatabase(settings.DATABASE_URL, {
+    onConnectionError: logBackgroundError,
+    socketTimeoutMs: DATABASE_SOCKET_TIMEOUT_MS,
+  });
   const jobs = await startJobQueue(settings.DATABASE_URL, 'worker', logBackgroundError);
   const context: ServerContext = { settings, services, database, pool, jobs, logger };
   app.addHook('onClose', async () => {

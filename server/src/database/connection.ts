@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -12,15 +13,27 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 // Counts and revisions are bigint and stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+interface ConnectionOptions {
+  onConnectionError?: (error: Error) => void;
+  /** Closes a connection that is silent for this long, as after packet loss. 0 means never. */
+  socketTimeoutMs?: number;
+}
+
+function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
+}
+
 /** Close the connection with `pool.end()`. */
 export function connectDatabase(
   databaseUrl: string,
-  onConnectionError: (error: Error) => void = () => {},
+  { onConnectionError = () => {}, socketTimeoutMs = 0 }: ConnectionOptions = {},
 ): { database: Database; pool: pg.Pool } {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    stream: () => createSocket(socketTimeoutMs),
   });
   // An 'error' event without a listener ends the process. The pool listens to idle clients only;
   // a checked-out client reports the same error through its pending or next query.

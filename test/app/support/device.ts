@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { fileContents } from './fake-file-system';
 
 const GRANTED = { granted: true, status: 'granted' };

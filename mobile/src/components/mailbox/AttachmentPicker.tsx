@@ -44,7 +44,7 @@ export function AttachmentPicker({ files, onChange }: AttachmentPickerProps): Re
       <RowGroup>
         {files.map((file, index) => (
           <FileRow
-            key={file.uri}
+            key={index}
             file={file}
             onRemove={() => onChange(files.filter((_, otherIndex) => otherIndex !== index))}
           />

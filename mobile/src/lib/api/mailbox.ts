@@ -60,8 +60,6 @@ export async function postMessage(entry: OutboxEntry): Promise<void> {
   const config = {
     method: 'POST',
     data,
-    // Without this header axios labels the body as URL-encoded, which Android rejects.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: getTransferTimeout(attachments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)),
   };
   if (newThread) {

@@ -1,10 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { getFileSize } from './file-storage';
 import type { PickedFile } from './file-types';
 
 export async function pickDocument(mimeTypes: string[] = ['*/*']): Promise<PickedFile | null> {
-  const result = await getDocumentAsync({ type: mimeTypes, base64: false });
+  // Android reads a content URI directly, so an oversized file is refused without being copied.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const result = await getDocumentAsync({ type: mimeTypes, base64: false, copyToCacheDirectory });
   const asset = result.assets?.[0];
   if (!asset) return null;
   return {

@@ -33,6 +33,7 @@ export function formatTimeRange(startsAt: string, endsAt: string, timeZone: stri
   const start = getLocalTime(new Date(startsAt), timeZone);
   const end = getLocalTime(new Date(endsAt), timeZone);
   const startText = `${formatInstant(startsAt, 'weekdayDate', timeZone)}, ${start.time}`;
-  if (start.date === end.date) return `${startText}–${end.time}`;
+  // The word joiner keeps the two times on one line.
+  if (start.date === end.date) return `${startText}–\u2060${end.time}`;
   return `${startText} – ${formatInstant(endsAt, 'weekdayDate', timeZone)}, ${end.time}`;
 }
