@@ -45,7 +45,7 @@ function splitQueryToken(index: ContactIndex, token: Token): Word[] {
     germanSpellings.has(spelling) || index.subjects.hasSpelling(spelling);
   const parts = splitCompound(word, isKnown);
   // "Übergeben" means more than "über" and "geben".
-  if (parts.every((part) => isFillerWord({ ...token, word: part }))) return [word];
+  if (parts.every((part) => isFillerWord({ word: part }))) return [word];
   // An English word such as "healthcare" splits only when all its parts are known.
   if (parts.every(({ key }) => isKnown(key))) return parts;
   return englishSpellings.has(word.key) ? [word] : parts;
@@ -54,7 +54,7 @@ function splitQueryToken(index: ContactIndex, token: Token): Word[] {
 function correctReading({ subjects, thesaurus }: ContactIndex, reading: Reading): Reading[] {
   const { word: typedWord, terms } = reading;
   const corrections = [
-    ...findCorrections(subjects, typedWord),
+    ...findCorrections(subjects, typedWord).filter(({ word }) => !isFillerWord({ word })),
     ...findCorrections(thesaurus.lexicon, typedWord).filter(
       ({ kind }) => typedWord.key.length >= MIN_THESAURUS_EDIT_LENGTH[kind],
     ),

@@ -18,7 +18,7 @@ export function computeMinEvidence(query: Query, hits: Hit[], thesaurus: Thesaur
   const hasOnlyFillers = query.terms.every(({ token }) => isFillerWord(token));
   if (hasOnlyFillers && query.mentions.length === 0) return Infinity;
   const isKnown = (term: Term): boolean =>
-    thesaurus.hasWord(term.word) ||
+    (term.share === 1 && thesaurus.hasWord(term.word)) ||
     query.mentions.some(({ terms }) => terms.includes(term)) ||
     hits.some((hit) => canFindContact(hit) && hit.queryTerms.includes(term));
   const unknownTerms = query.searchTerms.filter((term) => !isKnown(term));

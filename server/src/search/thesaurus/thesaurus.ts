@@ -96,10 +96,10 @@ export class Thesaurus {
     return this.lexicon.findForms(word).some((entry) => this.compareForms(word, entry.word) > 0);
   }
 
-  /** Inflects `indexed` in its own language, if known: "flower" is not a German form of "flow". */
+  /** An English word takes no German ending: "flower" is not a form of "flow". */
   compareForms(typed: Word, indexed: Word): number {
-    const languages = LANGUAGES.filter((language) => this.spellings[language].has(indexed.key));
-    return compareWords(typed, indexed, languages.length > 0 ? languages : LANGUAGES);
+    const isEnglish = this.spellings.en.has(indexed.key) && !this.spellings.de.has(indexed.key);
+    return compareWords(typed, indexed, isEnglish ? ['en'] : LANGUAGES);
   }
 
   findMentions(readings: Reading[]): ConceptMention[] {
