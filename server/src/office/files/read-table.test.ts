@@ -1,5 +1,6 @@
 import { createMigratedDatabase } from '@chamberline/test/database/test-databases';
 import { createOfficeRunner } from '@chamberline/test/office/office-runner';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 
@@ -42,6 +43,22 @@ describe('XLSX', () => {
     });
     const { stderr } = await office.importFile('businesses', 'firms.xlsx', workbook);
     expect(stderr).toContain('Row 4, column "ID": "2027-03-01" is a date cell');
+  });
+
+  it('rejects the error value of a formula', async () => {
+    const entries = unzipSync(
+      await createWorkbook({
+        Firms: [
+          ['ID', 'Telefon'],
+          ['a', 0],
+        ],
+      }),
+    );
+    const sheetXml = strFromU8(entries['xl/worksheets/sheet1.xml']);
+    const errorCell = '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>';
+    entries['xl/worksheets/sheet1.xml'] = strToU8(sheetXml.replace(/<c r="B2".*?<\/c>/, errorCell));
+    const { stderr } = await office.importFile('businesses', 'firms.xlsx', zipSync(entries));
+    expect(stderr).toContain('Row 2, column "Telefon": "#N/A" is the error value');
   });
 
   describe('with a header on two sheets', () => {

@@ -1,12 +1,25 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook, { type Sheet } from 'read-excel-file/node';
 import { CommandError } from '../command-error';
 import { createGridTable } from './grid';
 import { createFieldResolver, createMissingHeaderError, findHeader } from './header';
 import type { ColumnTitles, Table } from './table';
 
+/** read-excel-file returns an error cell (#N/A) as empty, which would clear the stored value. */
+function convertErrorCellsToText(bytes: Buffer): Buffer {
+  const entries = unzipSync(bytes);
+  const affectedSheets = Object.entries(entries).filter(
+    ([name, xml]) => name.startsWith('xl/worksheets/') && Buffer.from(xml).includes(' t="e"'),
+  );
+  for (const [name, xml] of affectedSheets) {
+    entries[name] = strToU8(strFromU8(xml).replace(/(<(?:\w+:)?c\b[^>]*) t="e"/g, '$1 t="str"'));
+  }
+  return affectedSheets.length > 0 ? Buffer.from(zipSync(entries, { level: 0 })) : bytes;
+}
+
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   try {
-    return await readWorkbook(bytes);
+    return await readWorkbook(convertErrorCellsToText(bytes));
   } catch {
     throw new CommandError(
       'The file is not a readable .xlsx workbook. Save it as .xlsx without a password, or as CSV.',
