@@ -4,6 +4,8 @@ import { CommandError } from './command-error';
 /** Replaces those of zod's default messages that speak of types, which staff do not see. */
 export function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined || issue.input === '') return 'Required';
+  if (issue.code === 'invalid_format' && issue.format === 'guid') return 'Must be a UUID';
+  if (issue.code === 'invalid_type' && issue.expected === 'number') return 'Must be a number';
   const unit = issue.origin === 'string' ? 'characters' : 'values';
   if (issue.code === 'too_big') {
     const { origin, maximum } = issue;

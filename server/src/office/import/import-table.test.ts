@@ -44,6 +44,12 @@ describe('import', () => {
     expect(await office.readRecords('businesses')).toEqual([]);
   });
 
+  it('reports an unreadable cell once', async () => {
+    const lines = ['id,name,town,lat,lng', 'a,Alder,Linz,n/a,14.2'];
+    const { stderr } = await office.importLines('businesses', lines);
+    expect(stderr).toContain('file: 1\n  Row 2, column "lat": "n/a" is not a decimal number');
+  });
+
   it('rolls back earlier batches when the last row is invalid', async () => {
     const { stderr } = await office.importLines('businesses', [
       ...generateFirmLines(4500),

@@ -11,7 +11,7 @@ function parseCell(cell: Cell, type: CellType, context: CellContext): unknown {
   return type.parseCell(cell, context);
 }
 
-/** A cell that cannot be parsed is added to `errors`, and its field is left unset. */
+/** A cell that cannot be parsed is added to `errors`. */
 export function createRowParser(
   columns: Columns,
   { profile, errors }: ImportContext,
@@ -30,8 +30,10 @@ export function createRowParser(
       } catch (error) {
         if (!(error instanceof CellError)) throw error;
         errors.add({ rowNumber, field, message: error.message });
+        // No schema accepts NaN, so rules that span fields add no second error for this cell.
+        values[field] = NaN;
       }
     }
-    return { id: String(values.id ?? '').normalize(), rowNumber, cells, values };
+    return { id: String(values.id || '').normalize(), rowNumber, cells, values };
   };
 }

@@ -1,6 +1,8 @@
 import type { Table } from '../files/table';
 
 const MAX_LISTED_COUNT = 100;
+// Beyond this, problems are only counted, so that a warning on every row costs no memory.
+const MAX_STORED_COUNT = 10_000;
 
 export interface Problem {
   rowNumber: number;
@@ -12,16 +14,19 @@ export interface Problem {
 /** The errors or the warnings of one file, at most one for each cell. */
 export class ProblemList {
   private readonly problemsByCell = new Map<string, Problem>();
+  private unstoredCount = 0;
 
   constructor(private readonly table: Pick<Table, 'rowLabel' | 'fieldTitles'>) {}
 
   get size(): number {
-    return this.problemsByCell.size;
+    return this.problemsByCell.size + this.unstoredCount;
   }
 
   add(problem: Problem): void {
     const cellKey = `${problem.rowNumber}:${problem.field}`;
-    if (!this.problemsByCell.has(cellKey)) this.problemsByCell.set(cellKey, problem);
+    if (this.problemsByCell.has(cellKey)) return;
+    if (this.size < MAX_STORED_COUNT) this.problemsByCell.set(cellKey, problem);
+    else this.unstoredCount += 1;
   }
 
   nameRow(rowNumber: number): string {

@@ -20,7 +20,10 @@ export interface PostcodeCheck {
  * the chamber's country or most of the file has them.
  */
 export function createPostcodeCheck({ profile, warnings }: ImportContext): PostcodeCheck {
-  const undecidedRows: { rowNumber: number; postcode: string; town: string }[] = [];
+  const undecidedPlaces = new Map<
+    string,
+    { postcode: string; town: string; rowNumbers: number[] }
+  >();
   const fourDigitTowns = new Set<string>();
   let fiveDigitCount = 0;
   let fourDigitCount = 0;
@@ -32,13 +35,19 @@ export function createPostcodeCheck({ profile, warnings }: ImportContext): Postc
     warnings.add({ rowNumber, field: 'postcode', message });
   }
 
+  function deferDecision(postcode: string, town: string, rowNumber: number): void {
+    const place = undecidedPlaces.get(postcode + town) ?? { postcode, town, rowNumbers: [] };
+    place.rowNumbers.push(rowNumber);
+    undecidedPlaces.set(postcode + town, place);
+  }
+
   return {
     checkRecord({ postcode, town, phone }, rowNumber) {
       if (/^\d{5}$/.test(postcode)) fiveDigitCount += 1;
       if (!/^[1-9]\d{3}$/.test(postcode)) return;
       fourDigitCount += 1;
       if (!phone || !INTERNATIONAL_PHONE.test(phone)) {
-        undecidedRows.push({ rowNumber, postcode, town: copyCellText(town) });
+        deferDecision(postcode, copyCellText(town), rowNumber);
       } else if (FIVE_DIGIT_COUNTRY_PHONE.test(phone)) {
         addWarning(postcode, rowNumber);
       } else if (!fourDigitTowns.has(town)) {
@@ -47,8 +56,9 @@ export function createPostcodeCheck({ profile, warnings }: ImportContext): Postc
     },
     checkFile() {
       if (!(profile.CHAMBER_COUNTRY in CALLING_CODES) && fiveDigitCount < fourDigitCount) return;
-      for (const { rowNumber, postcode, town } of undecidedRows) {
-        if (!fourDigitTowns.has(town)) addWarning(postcode, rowNumber);
+      for (const { postcode, town, rowNumbers } of undecidedPlaces.values()) {
+        if (fourDigitTowns.has(town)) continue;
+        for (const rowNumber of rowNumbers) addWarning(postcode, rowNumber);
       }
     },
   };
