@@ -14,6 +14,7 @@ describe('parseNameParts', () => {
     ['Dr.Karl Weiß', 'Dr.', 'Karl', 'Weiß', ''],
     ['DI Karl Weiß BA', 'DI', 'Karl', 'Weiß', 'BA'],
     ['Ms Jo Reid, LL.M., Ph.D.', 'Ms', 'Jo', 'Reid', 'LL.M. Ph.D.'],
+    ['Jo Reid, MRICS', '', 'Jo', 'Reid', 'MRICS'],
     ['Patrick Doyle Jr.', '', 'Patrick', 'Doyle', 'Jr.'],
     ['J. R. Hartley', '', 'J. R.', 'Hartley', ''],
     ['M.A. Hartley', '', 'M.A.', 'Hartley', ''],

@@ -21,6 +21,12 @@ function countLeadingWords(words: string[], predicate: (word: string) => boolean
   return index === -1 ? words.length : index;
 }
 
+/** After a full name and a comma, any abbreviation in capitals is a qualification: "CIPD". */
+function isSuffixSegment(words: string[], nameWords: string[]): boolean {
+  if (nameWords.length > 1 && words.every((word) => /^[A-Z]{3,}$/.test(word))) return true;
+  return nameWords.length > 0 && words.some(isSuffixTitle) && words.every(isTitle);
+}
+
 /** The family name is the last word, or starts at the first particle: "Jan van der Berg". */
 function splitGivenFirst(words: string[]): PersonalName {
   // A capitalised first word is a given name: "Ben Schmidt".
@@ -65,7 +71,7 @@ export function parseNameParts({ name, givenName = '', familyName = '' }: NameRe
   const segments: string[][] = [];
 
   for (const words of name.split(',').map(splitWords)) {
-    if (segments.length > 0 && words.some(isSuffixTitle) && words.every(isTitle)) {
+    if (isSuffixSegment(words, segments.flat())) {
       suffixes.push(...words);
       continue;
     }

@@ -36,8 +36,11 @@ function parseClockTime([, hourText = '', minuteText, unit]: RegExpExecArray): C
 function resolveStart(opening: ClockTime, closing: ClockTime): number | null {
   if (opening.isCertain) return opening.minutes;
   const afternoonStart = opening.minutes + NOON;
-  // "2-4pm", "1-5"
-  if (closing.isPostMeridiem && afternoonStart < closing.minutes) return afternoonStart;
+  if (closing.isPostMeridiem && afternoonStart < closing.minutes) {
+    // "2-4pm" is one afternoon, but "8-9pm" may start in the morning.
+    return opening.minutes < EARLIEST_MORNING_OPENING ? afternoonStart : null;
+  }
+  // "1-5"
   if (opening.minutes < EARLIEST_MORNING_OPENING) return closing.isCertain ? null : afternoonStart;
   // "6-8" is as likely in the evening as in the morning.
   const fitsEvening =

@@ -53,6 +53,7 @@ describe('parseWeeklyHours', () => {
     ['an open end', 'Mo 09:00-12:00+ Tu 09:00-12:00'],
     ['hours past midnight', 'Fr 11:00-02:00'],
     ['morning or evening', 'Thu 6-8'],
+    ['morning or evening', 'Thu 8-9pm'],
     ['an invalid time', 'Mon 9:00-25:00'],
     ['an invalid time', 'Mon 9am-13pm'],
     ['overlapping rules', 'Mon-Fri 8-16, Fri 8-12'],

@@ -84,6 +84,8 @@ describe('parseDialNumber', () => {
     ['two numbers', '01 51450 01 51451'],
     ['two numbers', '0316 601555 / 0664 1234567'],
     ['two extensions', '0316 601-12 DW 555'],
+    ['two extensions', '0316-601-12 DW 555'],
+    ['an extension of a mobile number', '0664 1234567 DW 12'],
     ['no area code', '5310 1234'],
     ['no plus sign', '43 316 601555'],
     ['an unlabelled extension', '+44 20 7946 0000-12'],

@@ -14,7 +14,7 @@ const MAX_RANGE_SIZE = 10;
 
 const SECOND_NUMBER = /^\D*(?:\d\D*){7}.*?(?<!\d)0[1-9](?:\D*\d){5}/;
 const SWITCHBOARD_SUFFIX = /(?: ?- ?00?| 0)$/;
-const EXTENSION_SUFFIX = /[ /)]\d+ ?- ?\d+$/;
+const EXTENSION_SUFFIX = /[ /)-]\d+ ?- ?\d+$/;
 
 function extractDigits(text: string): string {
   return text.replaceAll(/\D/g, '');
@@ -76,6 +76,7 @@ export function parseDialNumber(phone: string, defaultCountry: CountryCode): str
   // Where the length varies, surplus digits still make a valid number.
   if (SECOND_NUMBER.test(mainNumber) || endsWithRange(mainNumber)) return null;
   if (extension === '') return getValidE164(number);
+  if (number.getType() === 'MOBILE') return null;
   const directNumber = joinExtension(mainNumber, extension);
   return directNumber && getValidE164(parseNumber(directNumber, defaultCountry));
 }

@@ -12,7 +12,7 @@ import { STRENGTH, TYPO_STRENGTH } from './weights';
 export interface Query extends AnalysedText {
   /** The terms that are looked up in the index. The others only add to a match. */
   searchTerms: Term[];
-  /** What a complete match covers: the search terms, and fillers that are part of a phrase. */
+  /** What a complete match covers: content words, and fillers that are part of a phrase. */
   requiredTerms: Term[];
   titleTerms: Term[];
   /** The family name, if the query were a name. */
@@ -80,14 +80,17 @@ function createCorrectedReadings(index: ContactIndex, readings: Reading[]): Read
     .flatMap((reading) => correctReading(index, reading));
 }
 
-/** Fillers and titles are searched for only when the query has nothing else: "Will", "Mag". */
-function selectSearchTerms(terms: Term[], titleTerms: Term[], mentionedTerms: Term[]): Term[] {
+/** Fillers and titles count as content only when the query has nothing else: "Will", "Mag". */
+function selectContentTerms(terms: Term[], titleTerms: Term[], mentionedTerms: Term[]): Term[] {
   const untitledTerms = terms.filter((term) => !titleTerms.includes(term));
   const contentTerms = untitledTerms.filter((term) => !isFillerTerm(term));
-  const searchTerms = [contentTerms, mentionedTerms, untitledTerms].find(
-    ({ length }) => length > 0,
-  );
-  return (searchTerms ?? terms).slice(0, MAX_SEARCH_TERM_COUNT);
+  return [contentTerms, mentionedTerms, untitledTerms].find(({ length }) => length > 0) ?? terms;
+}
+
+/** An initial starts too many names to be worth looking up beside a longer word. */
+function selectSearchTerms(contentTerms: Term[]): Term[] {
+  const longerTerms = contentTerms.filter(({ word }) => word.key.length > 1);
+  return (longerTerms.length > 0 ? longerTerms : contentTerms).slice(0, MAX_SEARCH_TERM_COUNT);
 }
 
 export function parseQuery(index: ContactIndex, text: string): Query {
@@ -102,14 +105,15 @@ export function parseQuery(index: ContactIndex, text: string): Query {
   );
   const mentionedTerms = [...new Set(mentions.flatMap((mention) => mention.terms))];
   const titleTerms = selectTerms(terms, listTitles(text).join(' '));
-  const searchTerms = selectSearchTerms(terms, titleTerms, mentionedTerms);
+  const contentTerms = selectContentTerms(terms, titleTerms, mentionedTerms);
+  const searchTerms = selectSearchTerms(contentTerms);
   return {
     terms,
     readings: readings.filter((reading) =>
       reading.terms.some((term) => searchTerms.includes(term)),
     ),
     searchTerms,
-    requiredTerms: [...new Set([...searchTerms, ...mentionedTerms])],
+    requiredTerms: [...new Set([...contentTerms, ...mentionedTerms])],
     titleTerms: titleTerms.filter((term) => !searchTerms.includes(term)),
     familyNameTerms: selectTerms(terms, parseNameParts({ name: text }).family),
     mentions,

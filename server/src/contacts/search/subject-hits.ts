@@ -9,12 +9,12 @@ import { STRENGTH } from './weights';
 const MIN_UNFINISHED_PREFIX_LENGTH = 1;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_INFIX_LENGTH = 6;
-const MAX_PHRASE_TERM_COUNT = 3;
+const MAX_SHORT_QUERY_TERM_COUNT = 3;
 
 /** In a short query the last word may be unfinished. In a sentence short words are complete. */
 function getMinPrefixLength({ terms }: Query, reading: Reading): number {
   if (reading.kind !== 'typed') return MIN_INFIX_LENGTH;
-  if (terms.length > MAX_PHRASE_TERM_COUNT) return MIN_PREFIX_LENGTH + 1;
+  if (terms.length > MAX_SHORT_QUERY_TERM_COUNT) return MIN_PREFIX_LENGTH + 1;
   return reading.terms.at(-1) === terms.at(-1) ? MIN_UNFINISHED_PREFIX_LENGTH : MIN_PREFIX_LENGTH;
 }
 

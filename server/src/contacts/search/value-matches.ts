@@ -1,5 +1,6 @@
 import { appendValue } from '../../search/multimap';
 import { sumShares, type Term } from '../../search/readings';
+import { LANGUAGES } from '../../search/stems';
 import { compareWords } from '../../search/words';
 import type { FieldValue } from './contact-index';
 import { comparePrefix, type Hit } from './hits';
@@ -19,11 +20,12 @@ const MAX_UNFINISHED_LENGTH = 3;
 
 /** Fillers, titles and an unfinished last word count in a value that is found anyway. */
 function findSecondaryHits(query: Query, value: FieldValue, queryTerms: Term[]): Hit[] {
+  const isName = value.field === 'name';
   const hits: Hit[] = [];
   for (const queryTerm of queryTerms) {
-    const mayBePrefix = value.field === 'name' || queryTerm === query.terms.at(-1);
+    const mayBePrefix = isName || queryTerm === query.terms.at(-1);
     for (const valueTerm of value.analysis.terms) {
-      const similarity = compareWords(queryTerm.word, valueTerm.word);
+      const similarity = compareWords(queryTerm.word, valueTerm.word, isName ? [] : LANGUAGES);
       const prefixFactor = mayBePrefix ? comparePrefix(queryTerm.word, valueTerm.word) : 0;
       const strength = similarity || STRENGTH.namePrefix * prefixFactor;
       if (strength === 0) continue;
