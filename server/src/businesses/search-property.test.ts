@@ -1,3 +1,4 @@
+import { computeDistanceKm } from '@chamberline/contract/distance';
 import { PAGE_SIZE } from '@chamberline/contract/lists';
 import { startTestServer } from '@chamberline/test/server/test-server';
 import fc from 'fast-check';
@@ -57,17 +58,6 @@ const queryArbitrary = fc
 
 const compareNames = new Intl.Collator('de', { sensitivity: 'base' }).compare;
 
-function computeHaversineKm(from, to) {
-  if (!from || to.lat === null) return null;
-  const radians = Math.PI / 180;
-  const haversine =
-    Math.sin(((to.lat - from.lat) * radians) / 2) ** 2 +
-    Math.cos(from.lat * radians) *
-      Math.cos(to.lat * radians) *
-      Math.sin(((to.lng - from.lng) * radians) / 2) ** 2;
-  return 2 * 6371 * Math.asin(Math.sqrt(haversine));
-}
-
 function filterByBruteForce(firms, query) {
   return firms.filter(
     (firm) =>
@@ -90,7 +80,8 @@ function countFacet(firms, query, field) {
 }
 
 function searchByBruteForce(firms, query) {
-  const getDistance = (firm) => computeHaversineKm(query.near, firm);
+  const getDistance = (firm) =>
+    query.near && firm.lat !== null ? computeDistanceKm(query.near, firm) : null;
   const matches = filterByBruteForce(firms, query).sort(
     (left, right) =>
       (getDistance(left) ?? Number.MAX_VALUE) - (getDistance(right) ?? Number.MAX_VALUE) ||

@@ -23,6 +23,7 @@ export function getPostcodeArea(postcode: string): string {
 
 /** Lists the ways to read `text` as a postcode before or after a town, longest postcode first. */
 export function listPostcodeQueries(text: string): PostcodeQuery[] {
+  if (!/\d/.test(text)) return [];
   const words = text.replace(COUNTRY_PREFIX, '').match(/\d{4,}|[^\s,]+/g) ?? [];
   return POSTCODE_WORD_COUNTS.flatMap((count) => [
     { postcode: words.slice(0, count).join(' '), town: words.slice(count).join(' ') },

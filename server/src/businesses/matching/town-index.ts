@@ -1,3 +1,4 @@
+import { LetterFilter } from './letter-filter';
 import { getPostcodeArea } from './postcodes';
 import {
   hasLocator,
@@ -9,7 +10,7 @@ import {
   listWordSpellings,
   splitQualifier,
 } from './town-names';
-import { chooseCorrection, type Correction, countFewestTypos } from './typos';
+import { chooseCorrection, countFewestTypos, MAX_TYPO_COUNT } from './typos';
 import { appendToGroup, compareText, type Place, sumFirmCounts } from './vocabulary';
 
 export type PlaceFilter = (place: Place) => boolean;
@@ -64,6 +65,7 @@ export function getDisplayName({ spellings, places }: TownName): string {
 export class TownIndex {
   private readonly placesByBase = new Map<string, Place[]>();
   private readonly namesByKey = new Map<string, TownName>();
+  private readonly nameFilter = new LetterFilter<TownName>();
 
   addPlace(place: Place): void {
     const { base } = splitQualifier(place.town);
@@ -101,27 +103,34 @@ export class TownIndex {
 
   /** Finds the names that start with `text` or contain its whole words. */
   findPartialNames(text: string): TownName[] {
-    const names = new Set<TownName>();
-    for (const typed of listPrefixSpellings(text)) {
-      const isMatch = (spelling: string): boolean =>
-        spelling.includes(typed) &&
-        (spelling.startsWith(typed) || `${spelling} `.includes(` ${typed} `));
-      for (const name of this.namesByKey.values())
-        if (name.spellings.some(isMatch)) names.add(name);
-    }
-    return [...names];
+    const typedSpellings = listPrefixSpellings(text);
+    const isMatch = (spelling: string): boolean =>
+      typedSpellings.some(
+        (typed) =>
+          spelling.startsWith(typed) ||
+          (spelling.includes(' ') && `${spelling} `.includes(` ${typed} `)),
+      );
+    return this.nameFilter
+      .findCandidates(typedSpellings, 0)
+      .filter((name) => name.spellings.some(isMatch));
   }
 
   findCorrection(text: string, isEligible: PlaceFilter): string | null {
     const typedSpellings = listSpellings(text);
-    const candidates: Correction[] = [];
-    for (const name of this.namesByKey.values()) {
-      const typoCount = countFewestTypos(typedSpellings, name.spellings);
-      if (typoCount === Infinity) continue;
-      const firmCount = sumFirmCounts(name.places.filter(isEligible));
-      candidates.push({ text: getDisplayName(name), typoCount, firmCount });
+    // One typo is the usual case, and leaves far fewer candidates.
+    for (let typoCount = 1; typoCount <= MAX_TYPO_COUNT; typoCount += 1) {
+      const candidates = this.nameFilter
+        .findCandidates(typedSpellings, typoCount)
+        .filter((name) => countFewestTypos(typedSpellings, name.spellings) <= typoCount)
+        .map((name) => ({
+          text: getDisplayName(name),
+          typoCount,
+          firmCount: sumFirmCounts(name.places.filter(isEligible)),
+        }));
+      const correction = chooseCorrection(candidates);
+      if (correction) return correction;
     }
-    return chooseCorrection(candidates);
+    return null;
   }
 
   private findBases(text: string, isEligible: PlaceFilter): BaseMatch[] {
@@ -136,12 +145,13 @@ export class TownIndex {
   private addName(spellings: string[], place: Place): void {
     const [key] = spellings;
     if (key === undefined) return;
-    const name = this.namesByKey.get(key);
-    if (!name) {
-      this.namesByKey.set(key, { spellings, places: [place] });
-    } else if (name.places.at(-1) !== place) {
-      name.spellings = [...new Set([...name.spellings, ...spellings])];
-      name.places.push(place);
-    }
+    const name: TownName = this.namesByKey.get(key) ?? { spellings: [], places: [place] };
+    this.namesByKey.set(key, name);
+    if (name.places.at(-1) !== place) name.places.push(place);
+
+    const newSpellings = spellings.filter((spelling) => !name.spellings.includes(spelling));
+    if (newSpellings.length === 0) return;
+    name.spellings = name.spellings.concat(newSpellings);
+    this.nameFilter.addItem(name, newSpellings);
   }
 }

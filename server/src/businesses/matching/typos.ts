@@ -1,6 +1,7 @@
 import { distance as getLevenshteinDistance } from 'fastest-levenshtein';
 import { compareText } from './vocabulary';
 
+export const MAX_TYPO_COUNT = 2;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 8;
 
@@ -11,7 +12,7 @@ export interface Correction {
 }
 
 function getMaxTypoCount(typed: string): number {
-  if (typed.length >= MIN_LENGTH_FOR_TWO_TYPOS) return 2;
+  if (typed.length >= MIN_LENGTH_FOR_TWO_TYPOS) return MAX_TYPO_COUNT;
   return typed.length >= MIN_LENGTH_FOR_ONE_TYPO ? 1 : 0;
 }
 

@@ -68,10 +68,13 @@ function hasEarlierMatch(
 }
 
 export function listFacetCounts(dictionary: Dictionary<string>, counts: Int32Array): FacetCount[] {
-  return dictionary.values
-    .map((value, id) => ({ value, count: counts[id]! }))
-    .filter(({ value, count }) => count > 0 && value !== '')
-    .sort((left, right) => right.count - left.count || compareText(left.value, right.value));
+  const facets: FacetCount[] = [];
+  dictionary.values.forEach((value, id) => {
+    if (counts[id]! > 0 && value !== '') facets.push({ value, count: counts[id]! });
+  });
+  return facets.sort(
+    (left, right) => right.count - left.count || compareText(left.value, right.value),
+  );
 }
 
 /** Writes the offsets of the matching postings of `id` to `matches`, and returns their count. */
