@@ -1,7 +1,7 @@
 import type { Lexicon, LexiconEntry } from './lexicon';
 import type { Word } from './words';
 
-/** `slip` is two letters swapped or one doubled. `doubtful` may as well be another word. */
+/** `slip` is two letters swapped or wrongly doubled. `doubtful` may as well be another word. */
 export type TypoKind = 'slip' | 'oneEdit' | 'twoEdits' | 'doubtful';
 
 export interface Correction<Posting> extends LexiconEntry<Posting> {
@@ -56,6 +56,7 @@ function classifySingleEdit(typed: string, intended: string): TypoKind {
 
 /** Two edits turn most words into others, so the word must be long or keep its consonants. */
 function classifyDoubleEdit(typed: string, intended: string): TypoKind {
+  if (collapseDoubleLetters(typed) === collapseDoubleLetters(intended)) return 'slip';
   const [typedConsonants, intendedConsonants] = [typed, intended].map((text) =>
     collapseDoubleLetters(text).replaceAll(/[aeiouy]/g, ''),
   );
@@ -81,8 +82,9 @@ export function findCorrections<Posting>(
       .findByDistance(word, 1)
       .map((entry) => ({ ...entry, kind: classifySingleEdit(key, entry.word.key) })),
   ];
-  if (nearest.length > 0 || key.length < MIN_LENGTH.twoEdits) return nearest;
+  if (nearest.length > 0 || key.length < MIN_LENGTH.unlikelyEdit) return nearest;
   return lexicon
     .findByDistanceAfterInitial(word, 2)
-    .map((entry) => ({ ...entry, kind: classifyDoubleEdit(key, entry.word.key) }));
+    .map((entry) => ({ ...entry, kind: classifyDoubleEdit(key, entry.word.key) }))
+    .filter(({ kind }) => kind === 'slip' || key.length >= MIN_LENGTH.twoEdits);
 }

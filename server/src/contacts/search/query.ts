@@ -80,6 +80,15 @@ function createCorrectedReadings(index: ContactIndex, readings: Reading[]): Read
     .flatMap((reading) => correctReading(index, reading));
 }
 
+/** Joined fillers count only when they spell a word exactly: "in die" is not a form of "Indien". */
+function isAccidentalJoin(
+  { names, subjects, thesaurus }: ContactIndex,
+  { kind, terms, word }: Reading,
+): boolean {
+  if (kind !== 'joined' || !terms.every(isFillerTerm)) return false;
+  return ![names, subjects, thesaurus.lexicon].some((lexicon) => lexicon.hasSpelling(word.key));
+}
+
 /** Fillers and titles count as content only when the query has nothing else: "Will", "Mag". */
 function selectContentTerms(terms: Term[], titleTerms: Term[], mentionedTerms: Term[]): Term[] {
   const untitledTerms = terms.filter((term) => !titleTerms.includes(term));
@@ -99,7 +108,8 @@ export function parseQuery(index: ContactIndex, text: string): Query {
     canJoin: () => true,
   });
   const { terms } = analysis;
-  const readings = [...analysis.readings, ...createCorrectedReadings(index, analysis.readings)];
+  const typedReadings = analysis.readings.filter((reading) => !isAccidentalJoin(index, reading));
+  const readings = [...typedReadings, ...createCorrectedReadings(index, typedReadings)];
   const mentions = index.thesaurus.findMentions(
     readings.filter(({ strength }) => strength > STRENGTH.supporting),
   );

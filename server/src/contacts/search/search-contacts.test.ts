@@ -260,3 +260,18 @@ describe('properties', () => {
     );
   });
 });
+
+describe('near words', () => {
+  it('corrects a word in which the wrong letter is doubled', () => {
+    expect(findIds({ payroll: { topics: ['Payroll'] } }, 'payrrol')).toEqual(['payroll']);
+  });
+
+  it('does not read a German word as an inflection of an English word', () => {
+    expect(findIds({ lease: { topics: ['Rent review'] } }, 'Rente')).toEqual([]);
+  });
+
+  it('does not join fillers into an inflection of a topic', () => {
+    const directory = { india: { topics: ['Indien'] }, turkey: { topics: ['Türkei'] } };
+    expect(findIds(directory, 'Wir wollen in die Türkei')).toEqual(['turkey']);
+  });
+});

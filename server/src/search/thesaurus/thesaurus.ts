@@ -96,9 +96,11 @@ export class Thesaurus {
     return this.lexicon.findForms(word).some((entry) => this.compareForms(word, entry.word) > 0);
   }
 
-  /** An English word takes no German ending: "flower" is not a form of "flow". */
+  /** An English word takes no German ending: "flower" is not "flow", nor "Rente" "rent". */
   compareForms(typed: Word, indexed: Word): number {
-    const isEnglish = this.spellings.en.has(indexed.key) && !this.spellings.de.has(indexed.key);
+    const { en, de } = this.spellings;
+    const isEnglish = en.has(indexed.key) && !de.has(indexed.key);
+    if (isEnglish && de.has(typed.key) && !en.has(typed.key)) return 0;
     return compareWords(typed, indexed, isEnglish ? ['en'] : LANGUAGES);
   }
 
