@@ -38,6 +38,8 @@ function listContacts(directory: ContactDirectory, query: ContactQuery): Contact
 
 export function registerContactRoutes(app: App, context: ServerContext): void {
   const getDirectory = createDirectoryCache(context);
+  // The first build of the index is the slowest, so no user's search should pay for it.
+  app.addHook('onListen', getDirectory);
 
   app.get(
     '/contacts',

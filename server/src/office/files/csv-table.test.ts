@@ -37,6 +37,11 @@ const savedForms = fc.record({
 });
 
 describe('parseCsvTable', () => {
+  it('reads Windows-1252 whose first umlaut follows a megabyte of ASCII', () => {
+    const text = `id,name,town\n${'a,Plain firm name,Linz\n'.repeat(50_000)}b,Müller,Linz\n`;
+    expect(parseRows(iconv.encode(text, 'win1252')).at(-1).cells.name).toBe('Müller');
+  });
+
   it('yields the same cells however the file was saved', () => {
     fc.assert(
       fc.property(fc.array(firms, { minLength: 1 }), savedForms, (records, form) => {

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import { CommandError } from '../command-error';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -38,7 +38,10 @@ function assertDecodable(text: string, encoding: string): void {
 
 /** Yields the text in chunks, with every line end as `\n`. */
 export function* decodeChunks(bytes: Buffer, chunkSize = CHUNK_SIZE): Generator<string> {
-  const { encoding } = detect(bytes, { detectEncodings: TEXT_ENCODINGS });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: TEXT_ENCODINGS,
+    maxBytes: MAX_TEXT_MEGABYTES * BYTES_PER_MEGABYTE,
+  });
   if (!encoding) throw new CommandError('The file holds binary data or NUL characters, not text.');
   // jschardet calls UTF-8 with a byte order mark "UTF-8-SIG"; iconv-lite strips the mark itself.
   const decoder = iconv.getDecoder(encoding.replace('-SIG', ''));
