@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Business } from '@chamberline/contract/businesses';
 import type { Pool } from 'pg';
 
@@ -7,10 +8,9 @@ const PUBLIC_COLUMNS = `
   to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
 `;
 
-export interface BusinessPage {
+export interface BusinessBatch {
   revision: string;
-  /** A JSON object for each firm. */
-  businessesJson: string[];
+  jsonBySerialId: Map<number, string>;
 }
 
 export async function findListedBusiness(pool: Pool, id: string): Promise<Business | undefined> {
@@ -22,31 +22,40 @@ export async function findListedBusiness(pool: Pool, id: string): Promise<Busine
   return rows[0];
 }
 
-export async function readDirectoryRevision(pool: Pool): Promise<string> {
-  const { rows } = await pool.query<{ revision: string }>({
-    name: 'read-directory-revision',
-    text: "select revision from revisions where name = 'businesses'",
-  });
-  return rows[0]!.revision;
-}
-
-/** Reads the firms, in the order of `serialIds`, and the revision in one round trip. */
-export async function readBusinessPage(pool: Pool, serialIds: number[]): Promise<BusinessPage> {
+/** Reads the firms and the revision in one round trip. */
+async function readBatch(pool: Pool, serialIds: number[]): Promise<BusinessBatch> {
   // The subquery around $1 hides the array's length, so that PostgreSQL reuses one plan.
-  const { rows } = await pool.query<{ revision: string; lines: string }>({
-    name: 'read-business-page',
+  const { rows } = await pool.query<{
+    revision: string;
+    ids: number[] | null;
+    lines: string | null;
+  }>({
+    name: 'read-business-batch',
     text: `
-      select revision, array_to_string(array(
-        select row_to_json(firm) from (
-          select ${PUBLIC_COLUMNS} from businesses
-          where serial_id = any((select $1::integer[])::integer[])
-          order by array_position($1::integer[], serial_id)
-        ) firm
-      ), E'\\n') as lines
-      from revisions where name = 'businesses'
+      select (select revision from revisions where name = 'businesses'),
+        json_agg(serial_id) as ids,
+        string_agg(row_to_json(firm)::text, E'\\n') as lines
+      from businesses, lateral (select ${PUBLIC_COLUMNS}) firm
+      where serial_id = any((select $1::integer[])::integer[])
     `,
     values: [serialIds],
   });
-  const { revision, lines } = rows[0]!;
-  return { revision, businessesJson: lines.split('\n') };
+  const { revision, ids, lines } = rows[0]!;
+  const jsonBySerialId = new Map(lines?.split('\n').map((json, index) => [ids![index]!, json]));
+  return { revision, jsonBySerialId };
+}
+
+/** The reads of one event-loop turn share a statement, which starts after all of them. */
+export function createBatchReader(pool: Pool): (serialIds: number[]) => Promise<BusinessBatch> {
+  let queuedIds: number[] = [];
+  let queuedBatch: Promise<BusinessBatch> | null = null;
+  return (serialIds) => {
+    queuedIds.push(...serialIds);
+    queuedBatch ??= setImmediate(queuedIds).then((batchIds) => {
+      queuedIds = [];
+      queuedBatch = null;
+      return readBatch(pool, batchIds);
+    });
+    return queuedBatch;
+  };
 }

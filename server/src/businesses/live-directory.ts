@@ -3,7 +3,7 @@ import { PAGE_SIZE } from '@chamberline/contract/lists';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
-import { readBusinessPage, readDirectoryRevision } from './business-queries';
+import { type BusinessBatch, createBatchReader } from './business-queries';
 import { readChangedSerialIds } from './change-log';
 import { DirectoryIndex } from './search/directory-index';
 import { loadIndex, updateIndex } from './search/refresh-index';
@@ -18,9 +18,13 @@ interface SearchReply {
 }
 
 /** Splices PostgreSQL's JSON in, as parsing and serialising it takes longer than the search. */
-function serialiseResult({ hits, ...summary }: IndexResult, businessesJson: string[]): Buffer {
+function serialiseResult(
+  { hits, ...summary }: IndexResult,
+  { jsonBySerialId }: BusinessBatch,
+): Buffer {
   const items = hits.map(
-    ({ distanceKm }, rank) => `${businessesJson[rank]!.slice(0, -1)},"distanceKm":${distanceKm}}`,
+    ({ serialId, distanceKm }) =>
+      `${jsonBySerialId.get(serialId)!.slice(0, -1)},"distanceKm":${distanceKm}}`,
   );
   return Buffer.from(`{"items":[${items.join(',')}],${JSON.stringify(summary).slice(1)}`);
 }
@@ -35,7 +39,11 @@ export class LiveDirectory {
     sizeCalculation: (reply) => reply.body.length,
   });
 
-  constructor(private readonly context: Pick<ServerContext, 'database' | 'pool'>) {}
+  private readonly readBatch: (serialIds: number[]) => Promise<BusinessBatch>;
+
+  constructor(private readonly context: Pick<ServerContext, 'database' | 'pool'>) {
+    this.readBatch = createBatchReader(context.pool);
+  }
 
   /** Callers share a refresh that has not started, as a running one may predate their write. */
   requestRefresh(): Promise<void> {
@@ -50,7 +58,7 @@ export class LiveDirectory {
   }
 
   async getCurrentIndex(): Promise<DirectoryIndex> {
-    const revision = await readDirectoryRevision(this.context.pool);
+    const { revision } = await this.readBatch([]);
     if (revision !== this.index.revision) await this.requestRefresh();
     return this.index;
   }
@@ -74,15 +82,15 @@ export class LiveDirectory {
       const { revision: indexRevision, lastChangeId } = this.index;
       const result = searchIndex(this.index, query);
       const serialIds = result.hits.map((hit) => hit.serialId);
-      const { revision, businessesJson } = await readBusinessPage(this.context.pool, serialIds);
+      const batch = await this.readBatch(serialIds);
 
       // After a refresh, a newer write is concurrent with this request. It matters only if it
       // touched the page, so a stream of writes cannot starve the search.
       const isConsistent =
-        revision === indexRevision ||
+        batch.revision === indexRevision ||
         (hasRefreshed && (await this.areUnchangedSince(lastChangeId, serialIds)));
       if (isConsistent) {
-        const body = serialiseResult(result, businessesJson);
+        const body = serialiseResult(result, batch);
         return { revision: indexRevision, total: result.total, body };
       }
       await this.requestRefresh();

@@ -41,8 +41,8 @@ export class DirectoryIndex {
   lastChangeId: string | null = null;
 
   readonly entries = new EntryTable();
-  readonly tradePostings = new PostingLists('tradeId');
-  readonly placePostings = new PostingLists('placeId', IS_FIRST_OF_FIRM);
+  readonly tradePostings = new PostingLists('tradeId', 'placeId');
+  readonly placePostings = new PostingLists('placeId', 'tradeId');
   readonly tradeMatcher = new TradeMatcher();
   readonly placeMatcher = new PlaceMatcher();
 
@@ -90,7 +90,7 @@ export class DirectoryIndex {
     tradePostings.rebuildLists(entries, trades.values.length);
     placePostings.rebuildLists(entries, places.values.length);
     for (const trade of trades.values) trade.firmCount = tradePostings.countPostings(trade.id);
-    for (const place of places.values) place.firmCount = placePostings.countPostings(place.id);
+    for (const place of places.values) place.firmCount = placePostings.countFirstEntries(place.id);
   }
 
   private createEntries(firm: IndexedFirm): Entry[] {

@@ -15,7 +15,7 @@ import {
 } from './entry-table';
 import {
   ATTRIBUTES_FIELD,
-  PLACE_ID_FIELD,
+  OTHER_ID_FIELD,
   POSITION_FIELD,
   POSTING_LENGTH,
   type PostingLists,
@@ -30,6 +30,26 @@ export interface FirmFilter extends Omit<BusinessCriteria, 'trade' | 'place' | '
 interface FilterResult extends Pick<BusinessResultList, 'facets'> {
   /** One entry of each matching firm, unordered. Valid until the next search. */
   positions: Int32Array;
+}
+
+interface Scan {
+  isByTrade: boolean;
+  lists: PostingLists;
+  listIds: number[];
+  /** Accepts the postings' other id: the place in a scan by trade, and vice versa. */
+  otherIdMask: Uint8Array;
+  requiredFlags: number;
+  /** Set when a firm can match through several trades. */
+  tradeMask: Uint8Array | null;
+  districtMask: Uint8Array;
+  legalFormMask: Uint8Array;
+}
+
+interface ScanOutput {
+  positions: Int32Array;
+  matchCount: number;
+  districtCounts: Int32Array;
+  legalFormCounts: Int32Array;
 }
 
 // Allocating this for each search would cause frequent full garbage collections.
@@ -77,75 +97,70 @@ export function listFacetCounts(dictionary: Dictionary<string>, counts: Int32Arr
   );
 }
 
-/** Writes the offsets of the matching postings of `id` to `matches`, and returns their count. */
-function scanList(
-  { offsets, postings }: PostingLists,
-  id: number,
-  { placeMask, requiredFlags }: { placeMask: Uint8Array; requiredFlags: number },
-  matches: Int32Array,
-): number {
-  let matchCount = 0;
-  const end = offsets[id + 1]!;
-  for (let offset = offsets[id]!; offset < end; offset += POSTING_LENGTH) {
-    if (placeMask[postings[offset + PLACE_ID_FIELD]!] === 0) continue;
-    if ((postings[offset + ATTRIBUTES_FIELD]! & requiredFlags) !== requiredFlags) continue;
-    matches[matchCount] = offset;
-    matchCount += 1;
-  }
-  return matchCount;
+function countPostings(lists: PostingLists, ids: number[] | null): number {
+  return ids ? ids.reduce((count, id) => count + lists.countPostings(id), 0) : Infinity;
 }
 
-/** Returns the offsets of the postings that pass every filter but the two facets. */
-function findCandidates(
-  index: DirectoryIndex,
-  lists: PostingLists,
-  filter: FirmFilter,
-): Int32Array {
-  const conditions = {
-    placeMask: createMask(index.places, filter.placeIds),
-    requiredFlags: (filter.hasWebsite ? HAS_WEBSITE : 0) | (filter.hasEmail ? HAS_EMAIL : 0),
+/** Scans whichever field has the fewer postings. */
+function planScan(index: DirectoryIndex, filter: FirmFilter): Scan {
+  const { tradePostings, placePostings } = index;
+  const { tradeIds, placeIds } = filter;
+  const isByTrade = countPostings(tradePostings, tradeIds) < countPostings(placePostings, placeIds);
+  const tradeMask = createMask(index.trades, tradeIds);
+  return {
+    isByTrade,
+    lists: isByTrade ? tradePostings : placePostings,
+    listIds: (isByTrade ? tradeIds : placeIds) ?? [],
+    otherIdMask: isByTrade ? createMask(index.places, placeIds) : tradeMask,
+    requiredFlags:
+      (filter.hasWebsite ? HAS_WEBSITE : 0) |
+      (filter.hasEmail ? HAS_EMAIL : 0) |
+      (tradeIds ? 0 : IS_FIRST_OF_FIRM),
+    tradeMask: tradeIds && tradeIds.length > 1 ? tradeMask : null,
+    districtMask: createValueMask(index.districts, filter.district),
+    legalFormMask: createValueMask(index.legalForms, filter.legalForm),
   };
-  const candidates = getMatchBuffer(index.entries.capacity);
-  let candidateCount = 0;
-  for (const id of filter.tradeIds ?? filter.placeIds ?? []) {
-    candidateCount += scanList(lists, id, conditions, candidates.subarray(candidateCount));
-  }
-  return candidates.subarray(0, candidateCount);
 }
 
-export function filterFirms(index: DirectoryIndex, filter: FirmFilter): FilterResult {
+function scanList(index: DirectoryIndex, scan: Scan, listId: number, output: ScanOutput): void {
   const { entries, districtIdsByPlace } = index;
-  const { tradeIds } = filter;
-  const lists = tradeIds ? index.tradePostings : index.placePostings;
-  const candidates = findCandidates(index, lists, filter);
-
-  const { postings } = lists;
-  const tradeMask = tradeIds && tradeIds.length > 1 ? createMask(index.trades, tradeIds) : null;
-  const districtMask = createValueMask(index.districts, filter.district);
-  const legalFormMask = createValueMask(index.legalForms, filter.legalForm);
-  const districtCounts = new Int32Array(districtMask.length);
-  const legalFormCounts = new Int32Array(legalFormMask.length);
-  let matchCount = 0;
-  for (let candidateIndex = 0; candidateIndex < candidates.length; candidateIndex += 1) {
-    const offset = candidates[candidateIndex]!;
-    const position = postings[offset + POSITION_FIELD]!;
+  const { isByTrade, otherIdMask, requiredFlags, tradeMask, districtMask, legalFormMask } = scan;
+  const { offsets, postings } = scan.lists;
+  const { positions, districtCounts, legalFormCounts } = output;
+  const end = offsets[listId + 1]!;
+  for (let offset = offsets[listId]!; offset < end; offset += POSTING_LENGTH) {
+    const otherId = postings[offset + OTHER_ID_FIELD]!;
+    if (otherIdMask[otherId] === 0) continue;
     const attributes = postings[offset + ATTRIBUTES_FIELD]!;
+    if ((attributes & requiredFlags) !== requiredFlags) continue;
+    const position = postings[offset + POSITION_FIELD]!;
     const isFirstOfFirm = attributes & IS_FIRST_OF_FIRM;
     if (tradeMask && !isFirstOfFirm && hasEarlierMatch(entries, position, tradeMask)) continue;
 
-    const districtId = districtIdsByPlace[postings[offset + PLACE_ID_FIELD]!]!;
+    const districtId = districtIdsByPlace[isByTrade ? otherId : listId]!;
     const legalFormId = attributes >> LEGAL_FORM_SHIFT;
-    // Adding the masks' 0 or 1 avoids unpredictable branches. Matches overwrite read candidates.
+    // Adding the masks' 0 or 1 avoids unpredictable branches.
     districtCounts[districtId]! += legalFormMask[legalFormId]!;
     legalFormCounts[legalFormId]! += districtMask[districtId]!;
-    candidates[matchCount] = position;
-    matchCount += legalFormMask[legalFormId]! & districtMask[districtId]!;
+    positions[output.matchCount] = position;
+    output.matchCount += legalFormMask[legalFormId]! & districtMask[districtId]!;
   }
+}
+
+export function filterFirms(index: DirectoryIndex, filter: FirmFilter): FilterResult {
+  const scan = planScan(index, filter);
+  const output: ScanOutput = {
+    positions: getMatchBuffer(index.entries.capacity),
+    matchCount: 0,
+    districtCounts: new Int32Array(index.districts.values.length),
+    legalFormCounts: new Int32Array(index.legalForms.values.length),
+  };
+  for (const listId of scan.listIds) scanList(index, scan, listId, output);
   return {
-    positions: candidates.subarray(0, matchCount),
+    positions: output.positions.subarray(0, output.matchCount),
     facets: {
-      district: listFacetCounts(index.districts, districtCounts),
-      legalForm: listFacetCounts(index.legalForms, legalFormCounts),
+      district: listFacetCounts(index.districts, output.districtCounts),
+      legalForm: listFacetCounts(index.legalForms, output.legalFormCounts),
     },
   };
 }
