@@ -105,6 +105,13 @@ test('only unlists a firm that has a member', async () => {
   expect((await readRow()).listed).toBe(false);
 });
 
+test('does not count a firm as removed twice', async () => {
+  await putMember([firm.id]);
+  await deleteFirm();
+
+  expect((await deleteFirm()).statusCode).toBe(404);
+});
+
 test('only unlists a firm that has a notice', async () => {
   const headers = await signInMember(server, await putMember([firm.id]));
   const effectiveDate = new Date().toISOString().slice(0, 10);

@@ -103,7 +103,8 @@ export const businessStore: RecordStore<BusinessRecord> = {
     `.execute(transaction);
     const unlistedFirms = await transaction
       .updateTable('businesses')
-      .set({ listed: false, updatedAt: sql`case when listed then now() else updated_at end` })
+      .set({ listed: false, updatedAt: sql`now()` })
+      .where('listed', '=', true)
       .where('id', '=', sql<string>`any(${ids})`)
       .returning('serialId')
       .execute();

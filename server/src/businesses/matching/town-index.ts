@@ -13,6 +13,9 @@ import {
 import { chooseCorrection, countFewestTypos, MAX_TYPO_COUNT } from './typos';
 import { appendToGroup, compareText, type Place, sumFirmCounts } from './vocabulary';
 
+/** Transliteration can turn 200 characters into 800 words, and each split costs a lookup. */
+const MAX_BASE_WORD_COUNT = 20;
+
 export type PlaceFilter = (place: Place) => boolean;
 
 /** A town's name, with or without its qualifier, and every place that has it. */
@@ -135,7 +138,7 @@ export class TownIndex {
 
   private findBases(text: string, isEligible: PlaceFilter): BaseMatch[] {
     return listWordSpellings(text).flatMap((words) =>
-      words.map((_word, index) => {
+      words.slice(0, MAX_BASE_WORD_COUNT).map((_word, index) => {
         const places = this.placesByBase.get(joinWords(words.slice(0, index + 1), '')) ?? [];
         return { places: places.filter(isEligible), qualifierWords: words.slice(index + 1) };
       }),

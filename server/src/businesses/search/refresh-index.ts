@@ -14,12 +14,12 @@ import {
 const LOAD_BATCH_SIZE = 1000;
 
 const INDEXED_COLUMNS = sql`
-  serial_id,
+  serial_id as "serialId",
   array_to_string(trades, ${sql.lit(FIELD_SEPARATOR)}) as trades,
   concat_ws(${sql.lit(FIELD_SEPARATOR)}, postcode, town, district) as place,
-  legal_form,
-  website is not null as has_website,
-  email is not null as has_email,
+  legal_form as "legalForm",
+  website is not null as "hasWebsite",
+  email is not null as "hasEmail",
   lat,
   lng
 `;
@@ -72,11 +72,13 @@ async function appendListedFirms(
     select ${INDEXED_COLUMNS} from businesses where listed order by sort_key, id
   `.execute(snapshot);
   const fetchBatch = sql<IndexedFirm>`fetch ${sql.lit(LOAD_BATCH_SIZE)} from listed_firms`;
-  let batch = await fetchBatch.execute(snapshot);
+  // CamelCasePlugin would copy every row.
+  const connection = snapshot.withoutPlugins();
+  let batch = await fetchBatch.execute(connection);
   while (batch.rows.length > 0) {
     // PostgreSQL reads the next batch while this one is indexed.
     [batch] = await Promise.all([
-      fetchBatch.execute(snapshot),
+      fetchBatch.execute(connection),
       setImmediate(batch.rows).then((firms) => index.appendFirms(firms)),
     ]);
   }
