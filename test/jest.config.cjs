@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'lucide-react-native',
   '@native-html',
+  '(stringify|character)-entities',
   'vcard-creator',
 ];
 

@@ -1,9 +1,9 @@
 import { errorReplySchema } from '@chamberline/contract/errors';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import manifest from '../../package.json' with { type: 'json' };
 import type { App } from '../context';
@@ -42,7 +42,11 @@ export async function registerHttpPlugins(app: App, settings: Settings): Promise
         JSON.stringify(schema.parse(body)),
   );
   // Cross-Origin-Opener-Policy would disconnect the sign-in popup from the window that opened it.
-  await app.register(helmet, { crossOriginOpenerPolicy: false });
+  const setSecurityHeaders = helmet({ crossOriginOpenerPolicy: false });
+  // Built once: @fastify/helmet builds this middleware again for each request.
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(cors, {
     origin: settings.WEB_APP_URL ? [new URL(settings.WEB_APP_URL).origin] : false,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
