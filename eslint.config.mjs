@@ -6,9 +6,11 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 const TOOLING_WORKSPACES = ['dev', 'test', 'bench'];
 
 // Metro does not tree-shake, so a barrel import bundles the whole package.
-const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', '@expo-google-fonts/inter'].map(
-  (name) => ({ name, message: 'Import the single module.', allowTypeImports: true }),
-);
+const BARREL_IMPORTS = ['lucide-react-native', 'date-fns'].map((name) => ({
+  name,
+  message: 'Import the single module.',
+  allowTypeImports: true,
+}));
 
 function restrictImports(workspace, forbiddenWorkspaces) {
   const names = [...forbiddenWorkspaces, ...TOOLING_WORKSPACES].join('|');

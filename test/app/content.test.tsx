@@ -27,7 +27,7 @@ test('offline after a restart, Home shows the cached items under a banner', asyn
 
 test('offline after a restart, a news item that was never opened shows its body', async () => {
   await relaunchOfflineAfter(23, `/news/${NEWS_ITEM.id}`);
-  expect(screen.getByText('rises')).toHaveStyle({ fontFamily: 'Inter_600SemiBold' });
+  expect(screen.getByText('rises')).toHaveStyle({ fontFamily: 'Semibold' });
 });
 
 test('the cache expires after 24 hours', async () => {

@@ -1,7 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { loadAsync } from 'expo-font';
+// build/subset-fonts.js writes these files whenever Metro starts.
+import Inter_400Regular from '../../assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '../../assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '../../assets/fonts/Inter_700Bold.ttf';
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

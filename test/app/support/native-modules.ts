@@ -16,7 +16,10 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-file-system', () => jest.requireActual('./fake-file-system'));
-jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
+jest.mock('@/theme/fonts', () => ({
+  fontFamilies: { regular: 'Regular', semibold: 'Semibold', bold: 'Bold' },
+  loadFonts: async () => {},
+}));
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
   const standaloneConstants = { ...constants.default, executionEnvironment: 'bare' };
