@@ -20,6 +20,16 @@ const TESTED_VARIANTS = [
   { width: 1180, colorScheme: 'light', language: 'en' },
 ];
 
+// A browser has no text size setting. The tab bar and avatars cap their text size on a phone.
+const LARGE_TEXT_VARIANT = { width: 390, colorScheme: 'light', language: 'de', hasLargeText: true };
+const LARGE_TEXT_CSS = 'main [dir=auto]:not([aria-hidden] *), [role=dialog] [dir=auto] { zoom: 2 }';
+
+function addStyleSheet(css: string) {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(css);
+  document.adoptedStyleSheets = [styleSheet];
+}
+
 function findOverflowingTexts(page: Page) {
   return page
     .locator('[dir=auto]')
@@ -41,10 +51,10 @@ async function checkScreen(page: Page, screenName: string) {
   expect.soft(await findOverflowingTexts(page), `clipped text on ${screenName}`).toEqual([]);
 }
 
-for (const { width, colorScheme, language } of screenshotDirectory
-  ? ALL_VARIANTS
-  : TESTED_VARIANTS) {
-  const variantName = `${width}-${colorScheme}-${language}`;
+const variants = [...(screenshotDirectory ? ALL_VARIANTS : TESTED_VARIANTS), LARGE_TEXT_VARIANT];
+
+for (const { width, colorScheme, language, hasLargeText } of variants) {
+  const variantName = `${width}-${colorScheme}-${language}${hasLargeText ? '-large-text' : ''}`;
   const texts = requireModule(`../../mobile/src/locales/${language}`)[language];
 
   test.describe(variantName, () => {
@@ -59,6 +69,7 @@ for (const { width, colorScheme, language } of screenshotDirectory
     for (const [areaName, runTour] of Object.entries(SCREEN_TOURS)) {
       test(`${areaName} screens meet WCAG 2.2 AA and clip no text`, async ({ page, server }) => {
         test.slow();
+        if (hasLargeText) await page.addInitScript(addStyleSheet, LARGE_TEXT_CSS);
         let screenCount = 0;
         async function inspectScreen(screenName: string, target = page) {
           screenCount += 1;

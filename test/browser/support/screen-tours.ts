@@ -21,7 +21,7 @@ interface Tour {
 }
 
 async function visitHome({ page, texts, inspectScreen }: Tour) {
-  const event = SAMPLE_EVENTS.at(-1);
+  const event = SAMPLE_EVENTS[1];
   const [newsItem] = SAMPLE_NEWS;
   const screens = [
     ['home', '/', newsItem.title],
