@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { SCREEN_TOURS } from './support/screen-tours';
+import { SCREEN_SCENARIOS } from './support/screen-scenarios';
 
 const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 // The mobile workspace is CommonJS.
@@ -66,7 +66,7 @@ for (const { width, colorScheme, language, hasLargeText } of variants) {
       contextOptions: { reducedMotion: 'reduce' },
     });
 
-    for (const [areaName, runTour] of Object.entries(SCREEN_TOURS)) {
+    for (const [areaName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
       test(`${areaName} screens meet WCAG 2.2 AA and clip no text`, async ({ page, server }) => {
         test.slow();
         if (hasLargeText) await page.addInitScript(addStyleSheet, LARGE_TEXT_CSS);
@@ -77,7 +77,7 @@ for (const { width, colorScheme, language, hasLargeText } of variants) {
           const fileName = `${areaName}-${String(screenCount).padStart(2, '0')}-${screenName}.png`;
           await target.screenshot({ path: `${screenshotDirectory}/${variantName}/${fileName}` });
         }
-        await runTour({ page, server, texts, inspectScreen });
+        await runScenario({ page, server, texts, inspectScreen });
       });
     }
   });

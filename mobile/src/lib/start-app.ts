@@ -18,6 +18,8 @@ export async function startApp(services: AppServices): Promise<void> {
   await Promise.all([
     loadFonts(),
     restoreQueryCache().then(restoreSession),
-    ...[favourites, recentSearches, receipts, recordSheets, outbox].map((store) => store.load()),
+    ...[favourites, recentSearches, receipts, recordSheets, outbox].map((store) =>
+      store.loadEntries(),
+    ),
   ]);
 }

@@ -140,7 +140,7 @@ export const de: typeof en = {
     today: 'heute',
     weekdays: ['Mo', 'Di', 'Mi', 'Do', 'Fr', 'Sa', 'So'],
   },
-  reach: {
+  communication: {
     phone: 'Telefon',
     call: 'Anrufen',
     callNamed: '{{name}} anrufen',

@@ -136,7 +136,7 @@ export const en = {
     today: 'today',
     weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   },
-  reach: {
+  communication: {
     phone: 'Phone',
     call: 'Call',
     callNamed: 'Call {{name}}',

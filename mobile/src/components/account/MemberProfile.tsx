@@ -6,14 +6,14 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import {
   Avatar,
   Card,
-  Identity,
+  DetailHeader,
   ListRow,
   RowGroup,
   Section,
   StatusBadge,
   Text,
 } from '@/components/ui';
-import { Bell } from '@/components/ui/icons';
+import { Bell, Building2 } from '@/components/ui/icons';
 import { useSetPushEnabled } from '@/lib/hooks/use-account';
 import { AlertsOffNote } from './AlertsOffNote';
 
@@ -23,8 +23,8 @@ export function MemberProfile({ account: { user, memberships } }: { account: Acc
   return (
     <>
       <Card>
-        <Identity
-          picture={<Avatar name={user.displayName} size={80} />}
+        <DetailHeader
+          avatar={<Avatar name={user.displayName} size={80} />}
           name={user.displayName}
           subtitle={user.email}
         />
@@ -33,13 +33,14 @@ export function MemberProfile({ account: { user, memberships } }: { account: Acc
         {memberships.length === 0 && <Callout text={t('services.noFirm')} />}
         <RowGroup>
           {memberships.map(({ firmId, firmName, firmStatus, canFile, membershipNo }) => (
-            <ListRow key={firmId} text={firmName} trailing={<StatusBadge status={firmStatus} />}>
+            <ListRow key={firmId} text={firmName} icon={Building2}>
               <Text variant="caption" color="muted">
                 {t(canFile ? 'profile.representative' : 'profile.member')}
               </Text>
               <Text variant="caption" color="muted">
                 {t('profile.membershipNo', { membershipNo })}
               </Text>
+              <StatusBadge status={firmStatus} />
             </ListRow>
           ))}
         </RowGroup>

@@ -1,12 +1,12 @@
 import type { Business } from '@chamberline/contract/businesses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReachActions } from '@/components/directory/ReachActions';
-import { EmailRow, PhoneRow } from '@/components/directory/ReachRows';
+import { CommunicationActions } from '@/components/directory/CommunicationActions';
+import { EmailRow, PhoneRow } from '@/components/directory/CommunicationRows';
 import { getTradeSymbol } from '@/components/directory/subject-symbols';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { IconDisc, Identity, ListRow, RowGroup } from '@/components/ui';
+import { IconDisc, DetailHeader, ListRow, RowGroup } from '@/components/ui';
 import { Building2, Globe, MapPin } from '@/components/ui/icons';
 import { createBusinessCard } from '@/lib/format/contact-card';
 import { useBusiness } from '@/lib/hooks/use-businesses';
@@ -17,17 +17,19 @@ function BusinessProfile({ business }: { business: Business }): ReactNode {
   const address = [street, `${postcode} ${town}`.trim()].filter(Boolean).join('\n');
   return (
     <>
-      <Identity
-        picture={<IconDisc {...getTradeSymbol(trades[0])} size={80} />}
+      <DetailHeader
+        avatar={<IconDisc {...getTradeSymbol(trades[0])} size={80} />}
         name={name}
         subtitle={trades.join(', ')}
       />
-      <ReachActions number={business} card={createBusinessCard(business)} />
+      <CommunicationActions number={business} card={createBusinessCard(business)} />
       <RowGroup>
         <ListRow icon={MapPin} label={t('businesses.address')} text={address} />
         {phone !== null && <PhoneRow phone={phone} dial={dial} />}
         {email !== null && <EmailRow email={email} />}
-        {website !== null && <ListRow icon={Globe} label={t('reach.website')} text={website} />}
+        {website !== null && (
+          <ListRow icon={Globe} label={t('communication.website')} text={website} />
+        )}
         {legalForm !== '' && (
           <ListRow icon={Building2} label={t('filters.legalForm')} text={legalForm} />
         )}

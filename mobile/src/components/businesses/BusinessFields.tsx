@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/forms/SearchField';
-import { SidewaysRow } from '@/components/layout/SidewaysRow';
+import { HorizontalScrollRow } from '@/components/layout/HorizontalScrollRow';
 import { Column } from '@/components/ui';
 import type { BusinessTextField } from '@/lib/api/businesses';
 import { updateBusinessCriteria, useSearchInput } from '@/lib/stores/search-input';
@@ -33,11 +33,11 @@ export function BusinessFields({
         value={input[field]}
         onChangeText={(text) => editField(field, text)}
       />
-      <SidewaysRow gap="sm">
+      <HorizontalScrollRow gap="sm">
         {field === editedField && searchTexts[field] !== '' && (
           <SuggestionPills field={field} text={searchTexts[field]} />
         )}
-      </SidewaysRow>
+      </HorizontalScrollRow>
     </Column>
   ));
 }

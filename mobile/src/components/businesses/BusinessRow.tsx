@@ -3,7 +3,7 @@ import { computeDistanceKm } from '@chamberline/contract/distance';
 import type { ReactNode } from 'react';
 import { CallButton } from '@/components/directory/CallButton';
 import { getTradeSymbol } from '@/components/directory/subject-symbols';
-import { IconDisc, IconLine, RowCard, Text, useRowPictureSize } from '@/components/ui';
+import { IconDisc, IconLine, RowCard, Text, useRowAvatarSize } from '@/components/ui';
 import { MapPin } from '@/components/ui/icons';
 import { formatDistance } from '@/lib/format/quantities';
 import type { Selection } from '@/lib/hooks/use-selection';
@@ -27,7 +27,7 @@ export function BusinessRow({ business, location, selection }: BusinessRowProps)
   const distanceKm = getDistanceKm(business, location);
   return (
     <RowCard
-      leading={<IconDisc {...getTradeSymbol(trades[0])} size={useRowPictureSize()} />}
+      leading={<IconDisc {...getTradeSymbol(trades[0])} size={useRowAvatarSize()} />}
       actions={<CallButton callee={business} />}
       isSelected={id === selection.selectedId}
       onPress={() => selection.openRecord(id)}

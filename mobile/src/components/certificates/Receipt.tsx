@@ -4,7 +4,7 @@ import { CachedDataBanner, Callout } from '@/components/feedback/Callout';
 import { QueryFallback } from '@/components/feedback/QueryView';
 import { SERVICE_SYMBOLS } from '@/components/services/service-symbols';
 import { CopyableRow } from '@/components/services/CopyableRow';
-import { Button, IconDisc, Identity, ListRow, RowGroup, StatusBadge } from '@/components/ui';
+import { Button, IconDisc, DetailHeader, ListRow, RowGroup, StatusBadge } from '@/components/ui';
 import { CircleAlert, Clock, Share2 } from '@/components/ui/icons';
 import { shareFile } from '@/lib/device/file-export';
 import { formatTimestamp } from '@/lib/format/dates';
@@ -27,13 +27,13 @@ export function Receipt({ id }: { id: string }): ReactNode {
   return (
     <>
       <CachedDataBanner hasRefreshFailed={query.error !== null} />
-      <Identity
-        picture={<IconDisc {...SERVICE_SYMBOLS.certify} size={80} />}
+      <DetailHeader
+        avatar={<IconDisc {...SERVICE_SYMBOLS.certify} size={80} />}
         name={label}
         subtitle=""
       >
         <StatusBadge status={status} />
-      </Identity>
+      </DetailHeader>
       {status === 'pending' && (
         <Callout
           icon={Clock}

@@ -17,7 +17,11 @@ export function ReceiptHistory(): ReactNode {
         <RowCard
           key={id}
           actions={
-            <DeleteButton area="certify" itemName={label} onDelete={() => receipts.remove(id)} />
+            <DeleteButton
+              area="certify"
+              itemName={label}
+              onDelete={() => receipts.removeEntry(id)}
+            />
           }
           onPress={() => router.push(getReceiptPath(id))}
         >

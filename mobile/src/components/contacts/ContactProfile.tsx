@@ -1,10 +1,10 @@
 import type { Contact } from '@chamberline/contract/contacts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReachActions } from '@/components/directory/ReachActions';
-import { EmailRow, PhoneRow } from '@/components/directory/ReachRows';
+import { CommunicationActions } from '@/components/directory/CommunicationActions';
+import { EmailRow, PhoneRow } from '@/components/directory/CommunicationRows';
 import { RoundAction } from '@/components/directory/RoundAction';
-import { Identity, ListRow, Pill, PillGroup, RowGroup, Section } from '@/components/ui';
+import { DetailHeader, ListRow, Pill, PillGroup, RowGroup, Section } from '@/components/ui';
 import { Clock, Landmark } from '@/components/ui/icons';
 import { createExpertCard } from '@/lib/format/contact-card';
 import { useChamber } from '@/lib/hooks/use-chamber';
@@ -48,16 +48,16 @@ export function ContactProfile({ contact, onOpenContact }: ContactProfileProps):
   const { phone, dial, email, department, officeHours } = contact;
   return (
     <>
-      <Identity
-        picture={<ContactAvatar contact={contact} size={80} />}
+      <DetailHeader
+        avatar={<ContactAvatar contact={contact} size={80} />}
         name={contact.name}
         subtitle={contact.role}
       >
         <OfficeStateLine weeklyHours={contact.weeklyHours} />
-      </Identity>
-      <ReachActions number={contact} card={createExpertCard(contact, chamberName)}>
+      </DetailHeader>
+      <CommunicationActions number={contact} card={createExpertCard(contact, chamberName)}>
         <RoundAction label={t('favourites.toggle')} {...favouriteToggle} />
-      </ReachActions>
+      </CommunicationActions>
       <RowGroup>
         {phone !== '' && <PhoneRow phone={phone} dial={dial} />}
         {email !== '' && <EmailRow email={email} />}

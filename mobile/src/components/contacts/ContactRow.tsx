@@ -1,7 +1,7 @@
 import type { Contact, ContactMatch } from '@chamberline/contract/contacts';
 import type { ReactNode } from 'react';
 import { CallButton } from '@/components/directory/CallButton';
-import { IconButton, IconLine, RowCard, Text, useRowPictureSize } from '@/components/ui';
+import { IconButton, IconLine, RowCard, Text, useRowAvatarSize } from '@/components/ui';
 import { Phone, Search } from '@/components/ui/icons';
 import { ContactAvatar } from './ContactAvatar';
 import { HighlightedText } from './HighlightedText';
@@ -25,7 +25,7 @@ export function ContactRow({
   ...cardProps
 }: ContactRowProps): ReactNode {
   const favouriteToggle = useFavouriteToggle(contact);
-  const avatar = <ContactAvatar contact={contact} size={useRowPictureSize()} />;
+  const avatar = <ContactAvatar contact={contact} size={useRowAvatarSize()} />;
   const actions = (
     <>
       <CallButton callee={contact} onCall={onCall} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CachedDataBanner } from '@/components/feedback/Callout';
 import { Button, Column, ListRow, RowGroup, Text } from '@/components/ui';
 import { CalendarPlus, Clock, ExternalLink, MapPin } from '@/components/ui/icons';
-import { openWebPage } from '@/lib/actions/contact-actions';
+import { openWebPage } from '@/lib/actions/communication-actions';
 import { saveEvent } from '@/lib/actions/event-actions';
 import { formatTimeRange } from '@/lib/format/dates';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CachedDataBanner } from '@/components/feedback/Callout';
 import { Button, Column, Text } from '@/components/ui';
 import { ExternalLink } from '@/components/ui/icons';
-import { openWebPage } from '@/lib/actions/contact-actions';
+import { openWebPage } from '@/lib/actions/communication-actions';
 import { LazyRichText } from './LazyRichText';
 import { PublishDate } from './NewsRow';
 

@@ -2,7 +2,7 @@ import RenderHtml, { type RenderHTMLProps } from '@native-html/render';
 import { openURL } from 'expo-linking';
 import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { openWebPage } from '@/lib/actions/contact-actions';
+import { openWebPage } from '@/lib/actions/communication-actions';
 import { showErrorToast } from '@/lib/toasts';
 import { type Colors, fontFamilies, space, textStyles, useTheme } from '@/theme';
 

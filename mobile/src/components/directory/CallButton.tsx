@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { Copy, Phone } from '@/components/ui/icons';
-import { callNumber, type PhoneNumber } from '@/lib/actions/contact-actions';
+import { callNumber, type PhoneNumber } from '@/lib/actions/communication-actions';
 
 interface CallButtonProps {
   callee: PhoneNumber & { name: string };
@@ -23,14 +23,14 @@ export function CallButton({ callee, onCall }: CallButtonProps): ReactNode {
     <IconButton
       icon={Phone}
       tone="solid"
-      accessibleName={t('reach.callNamed', { name })}
+      accessibleName={t('communication.callNamed', { name })}
       onPress={handlePress}
     />
   ) : (
     <IconButton
       icon={Copy}
       tone="accent"
-      accessibleName={t('reach.copyNumberNamed', { name })}
+      accessibleName={t('communication.copyNumberNamed', { name })}
       onPress={handlePress}
     />
   );

@@ -6,7 +6,7 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { StateMessage } from '@/components/feedback/StateMessage';
 import { CardList } from '@/components/layout/CardList';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Badge, Button, IconButton, RowCard, Text, useRowPictureSize } from '@/components/ui';
+import { Badge, Button, IconButton, RowCard, Text, useRowAvatarSize } from '@/components/ui';
 import { Search, Star, Trash2 } from '@/components/ui/icons';
 import { removeFavouriteWithUndo } from '@/lib/actions/favourite-actions';
 import { useOpenContactSearch } from '@/lib/hooks/use-open-contact-search';
@@ -30,7 +30,7 @@ function FavouriteRow({
   selection: Selection;
 }): ReactNode {
   const { t } = useTranslation();
-  const pictureSize = useRowPictureSize();
+  const avatarSize = useRowAvatarSize();
   const { contactId, snapshot } = favourite;
   const cardProps = {
     isSelected: contactId === selection.selectedId,
@@ -48,7 +48,7 @@ function FavouriteRow({
   );
   return (
     <RowCard
-      leading={<ContactAvatar contact={snapshot} size={pictureSize} />}
+      leading={<ContactAvatar contact={snapshot} size={avatarSize} />}
       actions={removeButton}
       {...cardProps}
     >

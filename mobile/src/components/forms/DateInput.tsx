@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { CalendarDays } from '@/components/ui/icons';
@@ -21,11 +21,16 @@ export function DateInput({
   const { colors } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function handleValueChange(_event: unknown, date: Date): void {
-    setIsPickerOpen(false);
-    // The local calendar day that the picker showed; toISOString would give the day in UTC.
-    onChange(formatISO(date, { representation: 'date' }));
-  }
+  // Android's dialog jumps back to `value` whenever one of its callbacks changes.
+  const closePicker = useCallback(() => setIsPickerOpen(false), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      setIsPickerOpen(false);
+      // The local calendar day that the picker showed; toISOString would give the day in UTC.
+      onChange(formatISO(date, { representation: 'date' }));
+    },
+    [onChange],
+  );
 
   return (
     <>
@@ -49,7 +54,7 @@ export function DateInput({
           minimumDate={parseISO(minDate)}
           maximumDate={parseISO(maxDate)}
           onValueChange={handleValueChange}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={closePicker}
         />
       )}
     </>

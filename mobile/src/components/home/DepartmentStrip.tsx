@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { DepartmentTile } from '@/components/contacts/DepartmentTile';
-import { SidewaysRow } from '@/components/layout/SidewaysRow';
+import { HorizontalScrollRow } from '@/components/layout/HorizontalScrollRow';
 import { Section } from '@/components/ui';
 import { useDepartments } from '@/lib/hooks/use-contacts';
 
@@ -15,13 +15,13 @@ export function DepartmentStrip(): ReactNode {
   if (departments.length === 0) return null;
   return (
     <Section title={t('contacts.departments')}>
-      <SidewaysRow gap="md">
+      <HorizontalScrollRow gap="md">
         {departments.map((department) => (
           <View key={department.name} style={{ width }}>
             <DepartmentTile department={department} isCompact />
           </View>
         ))}
-      </SidewaysRow>
+      </HorizontalScrollRow>
     </Section>
   );
 }

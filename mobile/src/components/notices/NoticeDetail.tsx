@@ -6,7 +6,7 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { CopyableRow } from '@/components/services/CopyableRow';
 import { SERVICE_SYMBOLS } from '@/components/services/service-symbols';
-import { IconDisc, Identity, ListRow, RowGroup, StatusBadge } from '@/components/ui';
+import { IconDisc, DetailHeader, ListRow, RowGroup, StatusBadge } from '@/components/ui';
 import { formatTimestamp } from '@/lib/format/dates';
 import { useAccount } from '@/lib/hooks/use-account';
 import { useNotice } from '@/lib/hooks/use-notices';
@@ -23,13 +23,13 @@ export function NoticeDetail({ userId, id }: { userId: string; id: string }): Re
     return (
       <>
         <CachedDataBanner hasRefreshFailed={noticeQuery.isError} />
-        <Identity
-          picture={<IconDisc {...SERVICE_SYMBOLS[kind]} size={80} />}
+        <DetailHeader
+          avatar={<IconDisc {...SERVICE_SYMBOLS[kind]} size={80} />}
           name={t(`${kind}.title`)}
           subtitle={t(`notices.${status}`)}
         >
           <StatusBadge status={status} />
-        </Identity>
+        </DetailHeader>
         <RowGroup>
           <CopyableRow label={t('notices.reference')} text={reference} />
           <ListRow label={t('notices.submittedAt')} text={formatTimestamp(submittedAt)} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow } from '@/components/ui';
 import { Copy } from '@/components/ui/icons';
-import { copyText } from '@/lib/actions/contact-actions';
+import { copyText } from '@/lib/actions/communication-actions';
 
 export function CopyableRow({ label, text }: { label: string; text: string }): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
 const NARROW_PHONE_WIDTH = 360;
 
 /** A narrow phone or large text needs the width for the text. */
-export function useRowPictureSize(): number {
+export function useRowAvatarSize(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < NARROW_PHONE_WIDTH ? 40 : 56;
 }

@@ -12,7 +12,6 @@ export { default as CalendarPlus } from 'lucide-react-native/icons/calendar-plus
 export { default as Camera } from 'lucide-react-native/icons/camera';
 export { default as Car } from 'lucide-react-native/icons/car';
 export { default as Check } from 'lucide-react-native/icons/check';
-export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as CirclePause } from 'lucide-react-native/icons/circle-pause';
 export { default as CirclePlay } from 'lucide-react-native/icons/circle-play';

@@ -1,11 +1,11 @@
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button, type ButtonProps } from './Button';
-export { Card, RowCard, useRowPictureSize } from './Card';
+export { Card, RowCard, useRowAvatarSize } from './Card';
 export { IconButton, type IconButtonProps } from './IconButton';
 export { IconDisc } from './IconDisc';
 export { IconLine } from './IconLine';
-export { Identity } from './Identity';
+export { DetailHeader } from './DetailHeader';
 export { ListRow, RowGroup } from './ListRow';
 export { Pill, PillGroup } from './Pill';
 export { Section } from './Section';

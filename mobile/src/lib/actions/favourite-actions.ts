@@ -5,10 +5,10 @@ import { showErrorToast, showToast } from '../toasts';
 export async function removeFavouriteWithUndo(favourite: Favourite): Promise<void> {
   const action = {
     label: t('common.undo'),
-    onPress: () => favourites.save(favourite).catch(showErrorToast),
+    onPress: () => favourites.saveEntry(favourite).catch(showErrorToast),
   };
   const text = t('favourites.removed', { name: favourite.snapshot.name });
   await favourites
-    .remove(favourite.contactId)
+    .removeEntry(favourite.contactId)
     .then(() => showToast(text, { action }), showErrorToast);
 }

@@ -2,8 +2,9 @@ import { openURL } from 'expo-linking';
 
 // canOpenURL is not consulted: Android answers false for schemes that it can open.
 function tryOpenUrl(url: string): Promise<boolean> {
+  // The iOS simulator resolves to false for tel:, and a browser resolves to undefined.
   return openURL(url).then(
-    () => true,
+    (isOpened: boolean) => isOpened !== false,
     () => false,
   );
 }

@@ -25,7 +25,7 @@ async function hashData(data: CertifiableData): Promise<string> {
 
 async function certifyHash(sha256: string, label: string): Promise<Certificate> {
   const certificate = await postCertificate({ sha256, label });
-  await receipts.save({ ...certificate, label });
+  await receipts.saveEntry({ ...certificate, label });
   queryClient.setQueryData(['certificate', certificate.id], certificate);
   return certificate;
 }
@@ -55,7 +55,7 @@ export function useVerify(): UseMutationResult<Certificate | null, Error, Certif
 async function fetchCertificateAndUpdateReceipt(id: string): Promise<Certificate> {
   const certificate = await fetchCertificate(id);
   const receipt = receipts.findEntry(id);
-  if (receipt) await receipts.save({ ...certificate, label: receipt.label });
+  if (receipt) await receipts.saveEntry({ ...certificate, label: receipt.label });
   return certificate;
 }
 

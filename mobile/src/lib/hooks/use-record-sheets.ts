@@ -20,7 +20,7 @@ export async function readSheetFile(sheet: RecordSheet): Promise<ExportedFile> {
 }
 
 export async function deleteSheet(sheet: RecordSheet): Promise<void> {
-  await recordSheets.remove(sheet.id);
+  await recordSheets.removeEntry(sheet.id);
   await deleteStoredFile(sheet.localPath);
 }
 
@@ -29,7 +29,7 @@ async function createSheet({ userId, firmId, firmName }: Membership): Promise<Re
   const localPath = `record-sheets/${id}.pdf`;
   await writeStoredFile(localPath, await generateRecordSheet(userId, firmId, t('locale')));
   const sheet = { id, userId, firmId, firmName, localPath, generatedAt: new Date().toISOString() };
-  await recordSheets.save(sheet);
+  await recordSheets.saveEntry(sheet);
   return sheet;
 }
 

@@ -16,7 +16,7 @@ async function storeAttachment(file: PickedFile): Promise<StoredFile> {
 
 export async function queueMessage(draft: MessageDraft): Promise<void> {
   const attachments = await Promise.all(draft.attachments.map(storeAttachment));
-  await outbox.save({
+  await outbox.saveEntry({
     ...draft,
     id: draft.newThread ? draft.threadId : randomUUID(),
     attachments,
@@ -29,11 +29,16 @@ export async function queueMessage(draft: MessageDraft): Promise<void> {
 }
 
 export function retryEntry(entry: OutboxEntry): Promise<void> {
-  return outbox.save({ ...entry, sendState: 'queued', failedAttemptCount: 0, isRejected: false });
+  return outbox.saveEntry({
+    ...entry,
+    sendState: 'queued',
+    failedAttemptCount: 0,
+    isRejected: false,
+  });
 }
 
 export async function removeEntry(entry: OutboxEntry): Promise<void> {
-  await outbox.remove(entry.id);
+  await outbox.removeEntry(entry.id);
   await Promise.all(entry.attachments.map(({ localPath }) => deleteStoredFile(localPath)));
 }
 
@@ -42,7 +47,8 @@ export async function discardEntry(entry: OutboxEntry): Promise<void> {
   const nextEntry = outbox
     .getEntries()
     .find(({ id, threadId }) => threadId === entry.threadId && id !== entry.id);
-  if (entry.newThread && nextEntry) await outbox.save({ ...nextEntry, newThread: entry.newThread });
+  if (entry.newThread && nextEntry)
+    await outbox.saveEntry({ ...nextEntry, newThread: entry.newThread });
   await removeEntry(entry);
 }
 

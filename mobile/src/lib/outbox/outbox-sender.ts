@@ -16,7 +16,7 @@ async function sendEntry(entry: OutboxEntry): Promise<void> {
     const isAttemptCounted = onlineManager.isOnline() && !hasErrorCode(error, 'signed_out');
     // A sign-out may have removed the entry during the request.
     if (isAttemptCounted && outbox.findEntry(entry.id)) {
-      await outbox.save(countFailedAttempt(entry, isPermanentError(error)));
+      await outbox.saveEntry(countFailedAttempt(entry, isPermanentError(error)));
     }
     throw error;
   }

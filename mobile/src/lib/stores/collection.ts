@@ -13,10 +13,10 @@ export interface Collection<Entry> {
   getEntries: () => Entry[];
   findEntry: (id: string) => Entry | undefined;
   subscribe: (listener: () => void) => () => void;
-  load: () => Promise<void>;
+  loadEntries: () => Promise<void>;
   /** Resolves once the entry is on the device. After a failed write the entries are unchanged. */
-  save: (entry: Entry) => Promise<void>;
-  remove: (id: string) => Promise<void>;
+  saveEntry: (entry: Entry) => Promise<void>;
+  removeEntry: (id: string) => Promise<void>;
 }
 
 /**
@@ -40,18 +40,18 @@ export function createCollection<Entry>(options: CollectionOptions<Entry>): Coll
     findEntry: (id) => getEntries().find((entry) => getId(entry) === id),
     subscribe: useStore.subscribe,
 
-    async load() {
+    async loadEntries() {
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
       setEntries(texts.map((text) => parseValue(options, text)).filter((entry) => entry !== null));
     },
 
-    async save(entry) {
+    async saveEntry(entry) {
       await AsyncStorage.setItem(keyPrefix + getId(entry), serialiseValue(options, entry));
       setEntries([...getOtherEntries(getId(entry)), entry]);
     },
 
-    async remove(id) {
+    async removeEntry(id) {
       await AsyncStorage.removeItem(keyPrefix + id);
       setEntries(getOtherEntries(id));
     },

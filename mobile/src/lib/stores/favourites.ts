@@ -23,7 +23,7 @@ export function useFavourite(contactId: string): Favourite | undefined {
 }
 
 export function addFavourite(contact: Contact): Promise<void> {
-  return favourites.save({
+  return favourites.saveEntry({
     contactId: contact.id,
     // Parsing drops the `match` of a search result.
     snapshot: contactSchema.parse(contact),
@@ -37,5 +37,5 @@ export async function updateFavourite(
   changes: Partial<Pick<Favourite, 'snapshot' | 'isListed'>>,
 ): Promise<void> {
   const favourite = favourites.findEntry(contactId);
-  if (favourite) await favourites.save({ ...favourite, ...changes });
+  if (favourite) await favourites.saveEntry({ ...favourite, ...changes });
 }

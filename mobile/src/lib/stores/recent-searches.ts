@@ -13,11 +13,15 @@ export const recentSearches = createCollection({
 
 async function truncateRecentSearches(keptCount: number): Promise<void> {
   const excessSearches = recentSearches.getEntries().slice(keptCount);
-  await Promise.all(excessSearches.map((search) => recentSearches.remove(search.id)));
+  await Promise.all(excessSearches.map((search) => recentSearches.removeEntry(search.id)));
 }
 
 export async function addRecentSearch(text: string): Promise<void> {
-  await recentSearches.save({ id: text.toLowerCase(), text, searchedAt: new Date().toISOString() });
+  await recentSearches.saveEntry({
+    id: text.toLowerCase(),
+    text,
+    searchedAt: new Date().toISOString(),
+  });
   await truncateRecentSearches(MAX_RECENT_SEARCH_COUNT);
 }
 

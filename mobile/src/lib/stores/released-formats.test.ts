@@ -74,7 +74,7 @@ const VERSION_1_ENTRIES = [
 
 test.each(VERSION_1_ENTRIES)('version 1 of %s loads whole', async (name, collection, value) => {
   await AsyncStorage.setItem(`chamberline/${name}/a`, JSON.stringify({ version: 1, value }));
-  await collection.load();
+  await collection.loadEntries();
   expect(collection.getEntries()).toEqual([value]);
 });
 
@@ -82,9 +82,9 @@ test.each(['{broken', '{"version":1,"value":{}}', '{"version":99,"value":{}}'])(
   'the unreadable entry %s stays on the device and costs no other entry',
   async (unreadableText) => {
     const search = { id: 'vat', text: 'VAT', searchedAt: TIME };
-    await recentSearches.save(search);
+    await recentSearches.saveEntry(search);
     await AsyncStorage.setItem('chamberline/recent-searches/other', unreadableText);
-    await recentSearches.load();
+    await recentSearches.loadEntries();
     expect(recentSearches.getEntries()).toEqual([search]);
     expect(await AsyncStorage.getItem('chamberline/recent-searches/other')).toBe(unreadableText);
   },

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/theme';
 
-/** A row that scrolls sideways through the screen's gutters. */
-export function SidewaysRow({
+/** A row that scrolls horizontally through the screen's gutters. */
+export function HorizontalScrollRow({
   gap,
   children,
 }: {

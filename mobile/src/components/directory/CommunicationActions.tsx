@@ -9,18 +9,22 @@ import {
   type PhoneNumber,
   saveContactCard,
   writeEmail,
-} from '@/lib/actions/contact-actions';
+} from '@/lib/actions/communication-actions';
 import type { ContactCard } from '@/lib/format/contact-card';
 import { RoundAction } from './RoundAction';
 
-interface ReachActionsProps {
+interface CommunicationActionsProps {
   number: PhoneNumber;
   card: ContactCard;
   children?: ReactNode;
 }
 
 /** The row of round actions on an expert or a firm. */
-export function ReachActions({ number, card, children }: ReachActionsProps): ReactNode {
+export function CommunicationActions({
+  number,
+  card,
+  children,
+}: CommunicationActionsProps): ReactNode {
   const { t } = useTranslation();
   const { fullName: name, email, website } = card;
   return (
@@ -29,31 +33,34 @@ export function ReachActions({ number, card, children }: ReachActionsProps): Rea
         <RoundAction
           icon={number.dial ? Phone : Copy}
           tone={number.dial ? 'solid' : 'accent'}
-          label={t(number.dial ? 'reach.call' : 'reach.copyNumber')}
-          accessibleName={t(number.dial ? 'reach.callNamed' : 'reach.copyNumberNamed', { name })}
+          label={t(number.dial ? 'communication.call' : 'communication.copyNumber')}
+          accessibleName={t(
+            number.dial ? 'communication.callNamed' : 'communication.copyNumberNamed',
+            { name },
+          )}
           onPress={() => callNumber(number)}
         />
       ) : null}
       {email ? (
         <RoundAction
           icon={Mail}
-          label={t('reach.email')}
-          accessibleName={t('reach.emailNamed', { name })}
+          label={t('communication.email')}
+          accessibleName={t('communication.emailNamed', { name })}
           onPress={() => writeEmail(email)}
         />
       ) : null}
       {website ? (
         <RoundAction
           icon={Globe}
-          label={t('reach.website')}
-          accessibleName={t('reach.websiteNamed', { name })}
+          label={t('communication.website')}
+          accessibleName={t('communication.websiteNamed', { name })}
           onPress={() => openWebPage(website)}
         />
       ) : null}
       <RoundAction
         icon={UserPlus}
-        label={t('reach.save')}
-        accessibleName={t('reach.save')}
+        label={t('communication.save')}
+        accessibleName={t('communication.save')}
         onPress={() => saveContactCard(card)}
       />
       {children}

@@ -13,14 +13,14 @@ import {
   startChamberThread,
 } from './actions';
 
-interface Tour {
+interface Scenario {
   page: Page;
   server: TestServer;
   texts: typeof en;
   inspectScreen: (screenName: string, target?: Page) => Promise<void>;
 }
 
-async function visitHome({ page, texts, inspectScreen }: Tour) {
+async function visitHome({ page, texts, inspectScreen }: Scenario) {
   const event = SAMPLE_EVENTS[1];
   const [newsItem] = SAMPLE_NEWS;
   const screens = [
@@ -39,7 +39,7 @@ async function visitHome({ page, texts, inspectScreen }: Tour) {
   }
 }
 
-async function visitContacts({ page, server, texts, inspectScreen }: Tour) {
+async function visitContacts({ page, server, texts, inspectScreen }: Scenario) {
   const field = page.getByRole('searchbox');
   await page.goto('/favourites');
   await getText(page, texts.favourites.emptyTitle).waitFor();
@@ -82,7 +82,7 @@ async function visitContacts({ page, server, texts, inspectScreen }: Tour) {
   await inspectScreen('offline');
 }
 
-async function visitBusinesses({ page, texts, inspectScreen }: Tour) {
+async function visitBusinesses({ page, texts, inspectScreen }: Scenario) {
   const place = page.getByRole('searchbox', { name: texts.businesses.place });
   await page.goto('/search');
   await page.getByRole('tab', { name: texts.search.businesses }).click();
@@ -109,7 +109,7 @@ async function visitBusinesses({ page, texts, inspectScreen }: Tour) {
   await inspectScreen('detail');
 }
 
-async function visitAccount({ page, server, texts, inspectScreen }: Tour) {
+async function visitAccount({ page, server, texts, inspectScreen }: Scenario) {
   await page.goto('/sign-in');
   await getText(page, texts.signIn.text).waitFor();
   await inspectScreen('sign-in');
@@ -132,7 +132,7 @@ async function visitAccount({ page, server, texts, inspectScreen }: Tour) {
   await inspectScreen('member');
 }
 
-async function visitMailbox({ page, server, texts, inspectScreen }: Tour) {
+async function visitMailbox({ page, server, texts, inspectScreen }: Scenario) {
   await page.goto('/mailbox');
   await getText(page, texts.mailbox.signInTitle).waitFor();
   await inspectScreen('guest');
@@ -178,7 +178,7 @@ async function visitMailbox({ page, server, texts, inspectScreen }: Tour) {
   await inspectScreen('selected');
 }
 
-async function visitServices({ page, server, texts, inspectScreen }: Tour) {
+async function visitServices({ page, server, texts, inspectScreen }: Scenario) {
   async function openService(title: string) {
     await openTab(page, texts.tabs.services);
     await getButton(page, new RegExp(`^${title.replaceAll('\u00AD', '\u00AD?')}`))
@@ -220,8 +220,8 @@ async function visitServices({ page, server, texts, inspectScreen }: Tour) {
   await inspectScreen('member');
 }
 
-/** Each tour visits every screen and state of one area. */
-export const SCREEN_TOURS = {
+/** Each scenario visits every screen and state of one area. */
+export const SCREEN_SCENARIOS = {
   home: visitHome,
   contacts: visitContacts,
   businesses: visitBusinesses,

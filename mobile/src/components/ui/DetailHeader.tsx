@@ -4,18 +4,18 @@ import { space } from '@/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-interface IdentityProps {
-  picture: ReactNode;
+interface DetailHeaderProps {
+  avatar: ReactNode;
   name: string;
   subtitle: string;
   children?: ReactNode;
 }
 
 /** The centred head of a detail screen. */
-export function Identity({ picture, name, subtitle, children }: IdentityProps): ReactNode {
+export function DetailHeader({ avatar, name, subtitle, children }: DetailHeaderProps): ReactNode {
   return (
-    <Column gap="xs" style={styles.identity}>
-      {picture}
+    <Column gap="xs" style={styles.header}>
+      {avatar}
       <Text variant="title" headingLevel={2} isCentred style={styles.name}>
         {name}
       </Text>
@@ -30,6 +30,6 @@ export function Identity({ picture, name, subtitle, children }: IdentityProps): 
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center' },
+  header: { alignItems: 'center' },
   name: { marginTop: space.sm },
 });

@@ -2,22 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Text } from '@/components/ui';
 import { Copy, Mail, Phone } from '@/components/ui/icons';
-import { copyEmail, copyPhoneNumber } from '@/lib/actions/contact-actions';
+import { copyEmail, copyPhoneNumber } from '@/lib/actions/communication-actions';
 
 export function PhoneRow({ phone, dial }: { phone: string; dial: string | null }): ReactNode {
   const { t } = useTranslation();
   const copyButton = (
     <IconButton
       icon={Copy}
-      accessibleName={t('reach.copyNumber')}
+      accessibleName={t('communication.copyNumber')}
       onPress={() => copyPhoneNumber({ phone, dial })}
     />
   );
   return (
-    <ListRow icon={Phone} label={t('reach.phone')} text={phone} trailing={copyButton}>
+    <ListRow icon={Phone} label={t('communication.phone')} text={phone} trailing={copyButton}>
       {dial === null && (
         <Text variant="caption" color="muted">
-          {t('reach.uncertainNumber')}
+          {t('communication.uncertainNumber')}
         </Text>
       )}
     </ListRow>
@@ -29,9 +29,11 @@ export function EmailRow({ email }: { email: string }): ReactNode {
   const copyButton = (
     <IconButton
       icon={Copy}
-      accessibleName={t('reach.copyEmail')}
+      accessibleName={t('communication.copyEmail')}
       onPress={() => copyEmail(email)}
     />
   );
-  return <ListRow icon={Mail} label={t('reach.email')} text={email} trailing={copyButton} />;
+  return (
+    <ListRow icon={Mail} label={t('communication.email')} text={email} trailing={copyButton} />
+  );
 }

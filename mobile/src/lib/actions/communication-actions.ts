@@ -19,11 +19,11 @@ export async function copyText(text: string, confirmation: string): Promise<void
 }
 
 export function copyPhoneNumber({ phone, dial }: PhoneNumber): Promise<void> {
-  return copyText(dial ?? phone ?? '', t('reach.numberCopied'));
+  return copyText(dial ?? phone ?? '', t('communication.numberCopied'));
 }
 
 export function copyEmail(email: string): Promise<void> {
-  return copyText(email, t('reach.emailCopied'));
+  return copyText(email, t('communication.emailCopied'));
 }
 
 /** A number that is not certain is copied, never dialled. */
@@ -43,6 +43,6 @@ export async function openWebPage(url: string): Promise<void> {
 export async function saveContactCard(card: ContactCard): Promise<void> {
   // With limited contacts access, permission is granted and the write can still fail.
   const isSaved = await addToAddressBook(card).catch(() => false);
-  if (isSaved) showToast(t('reach.saved'));
+  if (isSaved) showToast(t('communication.saved'));
   else await shareFile(createVCardFile(card)).catch(showErrorToast);
 }
