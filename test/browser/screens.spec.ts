@@ -32,7 +32,7 @@ function addStyleSheet(css: string) {
 
 function findOverflowingTexts(page: Page) {
   return page
-    .locator('[dir=auto]')
+    .locator('[dir=auto]:not(input)')
     .filter({ visible: true })
     .evaluateAll((elements) =>
       elements

@@ -202,8 +202,12 @@ async function visitServices({ page, server, texts, inspectScreen }: Scenario) {
   await openService(texts.recordSheets.title);
   await inspectScreen('locked');
   await signIn(page, server);
-  page.once('popup', (pdfTab) => pdfTab.close());
-  await getButton(page, texts.recordSheets.generate).click();
+  await Promise.all([
+    page.waitForEvent('popup'),
+    getButton(page, texts.recordSheets.generate).click(),
+  ]);
+  await page.bringToFront();
+  await page.reload();
   await getButton(page, texts.recordSheets.share).waitFor();
   await inspectScreen('record-sheet');
 
