@@ -18,11 +18,11 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
+/** A pasted no-break space becomes a space, or one department could be listed as two. */
 export function createSingleLineSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength).refine(
-    (text) => !text.includes('\n'),
-    'Must not contain a line break',
-  );
+  return createTextSchema(maxLength)
+    .overwrite((text) => text.replaceAll('\u00A0', ' '))
+    .refine((text) => !text.includes('\n'), 'Must not contain a line break');
 }
 
 /** Staff systems send an absent value as null, as an empty string or not at all. */
