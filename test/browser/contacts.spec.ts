@@ -105,9 +105,17 @@ test('the query and the scroll position on page 2 survive going back', async ({ 
   const lastRow = getButton(page, /^Adviser 54/);
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    await expect(lastRow).toBeInViewport({ timeout: 300 });
+    await expect(lastRow).toBeInViewport({ ratio: 1, timeout: 300 });
   }).toPass({ intervals: [0] });
-  await lastRow.click();
+  // A tap during a scroll makes the last scroll event arrive while the list is covered.
+  await lastRow.evaluate((row: HTMLElement) => {
+    document.addEventListener('scroll', () => setTimeout(() => row.click()), {
+      capture: true,
+      once: true,
+    });
+  });
+  await page.mouse.wheel(0, -2);
+  await page.waitForTimeout(300);
   await getButton(page, 'Back').click();
   await expect(page.getByRole('searchbox')).toHaveValue('zeppelins');
   await expect(lastRow).toBeInViewport();

@@ -6,6 +6,8 @@ import {
   FlatList,
   type FlatListProps,
   Keyboard,
+  ScrollView,
+  type ScrollViewProps,
   StyleSheet,
   View,
 } from 'react-native';
@@ -46,6 +48,19 @@ function ListCell({
     >
       {children}
     </View>
+  );
+}
+
+/** A browser also reports offset 0 in a scroll event that arrives after the screen is covered. */
+function renderScrollView({
+  onScroll,
+  ...scrollViewProps
+}: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+    />
   );
 }
 
@@ -91,6 +106,7 @@ export function CardList<Item>({
       data={items}
       renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}
       CellRendererComponent={ListCell}
+      renderScrollComponent={renderScrollView}
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListEmptyComponent={
         <Column gap="section" style={styles.card}>
