@@ -1,16 +1,10 @@
 import type { Suggestion } from '@chamberline/contract/businesses';
 import { type ListPage, paginateItems } from '@chamberline/contract/lists';
+import { appendValue } from '../../search/multimap';
 import { listPostcodeQueries, normalisePostcode, type PostcodeQuery } from './postcodes';
 import { getDisplayName, type PlaceFilter, TownIndex } from './town-index';
 import { splitQualifier } from './town-names';
-import {
-  appendToGroup,
-  compareSuggestions,
-  hasFirms,
-  type Match,
-  type Place,
-  sumFirmCounts,
-} from './vocabulary';
+import { compareSuggestions, hasFirms, type Match, type Place, sumFirmCounts } from './vocabulary';
 
 interface PostcodeMatch extends PostcodeQuery {
   places: Place[];
@@ -23,7 +17,7 @@ export class PlaceMatcher {
 
   addPlace(place: Place): void {
     this.towns.addPlace(place);
-    appendToGroup(this.placesByPostcode, normalisePostcode(place.postcode), place);
+    appendValue(this.placesByPostcode, normalisePostcode(place.postcode), place);
   }
 
   matchPlaces(text: string): Match<Place> {
@@ -68,7 +62,7 @@ export class PlaceMatcher {
   private groupMatches(text: string, getName: (place: Place) => string): Suggestion[] {
     const placesByName = new Map<string, Place[]>();
     for (const place of this.matchPlaces(text).items) {
-      appendToGroup(placesByName, getName(place), place);
+      appendValue(placesByName, getName(place), place);
     }
     return [...placesByName]
       .map(([name, places]) => ({ name, count: sumFirmCounts(places) }))

@@ -1,3 +1,4 @@
+import { appendValue } from '../../search/multimap';
 import { LetterFilter } from './letter-filter';
 import { getPostcodeArea } from './postcodes';
 import {
@@ -11,7 +12,7 @@ import {
   splitQualifier,
 } from './town-names';
 import { chooseCorrection, countFewestTypos, MAX_TYPO_COUNT } from './typos';
-import { appendToGroup, compareText, type Place, sumFirmCounts } from './vocabulary';
+import { compareText, type Place, sumFirmCounts } from './vocabulary';
 
 /** Transliteration can turn 200 characters into 800 words, and each split costs a lookup. */
 const MAX_BASE_WORD_COUNT = 20;
@@ -73,7 +74,7 @@ export class TownIndex {
   addPlace(place: Place): void {
     const { base } = splitQualifier(place.town);
     for (const words of listWordSpellings(base)) {
-      appendToGroup(this.placesByBase, joinWords(words, ''), place);
+      appendValue(this.placesByBase, joinWords(words, ''), place);
     }
     for (const text of new Set([base, place.town])) this.addName(listSpellings(text), place);
   }

@@ -1,5 +1,6 @@
+import { appendValue } from '../../search/multimap';
 import { MIN_HEAD_LENGTH, parseAllTradeWords, parseTradeWord, type TradeWord } from './trade-words';
-import { appendToGroup, type Trade } from './vocabulary';
+import { type Trade } from './vocabulary';
 
 type WordComparison = (typed: TradeWord, stored: TradeWord) => boolean;
 
@@ -48,7 +49,7 @@ export class TradeIndex {
   private addWord(word: TradeWord): WordPosting {
     const posting = { word, trades: [] };
     this.postingsByText.set(word.text, posting);
-    for (const key of listBucketKeys(word)) appendToGroup(this.buckets, key, posting);
+    for (const key of listBucketKeys(word)) appendValue(this.buckets, key, posting);
     return posting;
   }
 }

@@ -38,9 +38,3 @@ export function compareText(left: string, right: string): number {
 export function compareSuggestions(left: Suggestion, right: Suggestion): number {
   return right.count - left.count || compareText(left.name, right.name);
 }
-
-export function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
